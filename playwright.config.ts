@@ -1,0 +1,27 @@
+import { defineConfig } from '@playwright/test';
+
+import { getChromiumLaunchOptions } from './scripts/chromium';
+
+const port = Number(process.env.PREVIEW_PORT ?? 8790);
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 60_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${port}`,
+    // Wide enough for the control panel beside the phone frame.
+    viewport: { width: 1000, height: 900 },
+    locale: 'en-US',
+    launchOptions: getChromiumLaunchOptions(),
+  },
+  webServer: {
+    command: `sirv dev/preview/dist --quiet --host localhost --port ${port}`,
+    port,
+    // PREVIEW_PORT can name a running `npm run dev`, to test without an export.
+    reuseExistingServer: process.env.PREVIEW_PORT !== undefined,
+  },
+});
