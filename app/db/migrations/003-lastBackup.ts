@@ -1,0 +1,3 @@
+export const lastBackup: string[] = [
+  'ALTER TABLE settings ADD COLUMN lastBackupAt TEXT',
+];

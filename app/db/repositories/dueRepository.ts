@@ -1,0 +1,99 @@
+import { addDays } from 'date-fns/addDays';
+
+import {
+  type CalendarDate,
+  getCutoffTimestamp,
+  toCalendarDate,
+} from '@app/domain/calendarDate';
+import type { Settings } from '@app/domain/settings';
+import type { SqlDatabase, SqlStatement } from '@app/services/SqlDatabase';
+
+import { queryNumber, sql } from '../sql';
+import { buildSpaceCondition } from './itemRepository';
+import { getSettings } from './settingsRepository';
+
+export type DueCriteria = Pick<
+  Settings,
+  'reviewIntervalDays' | 'unusedThresholdDays'
+> & {
+  /** The rule is evaluated for the local calendar day of this instant. */
+  date: Date;
+  /** Null means every space. */
+  spaceId: string | null;
+};
+
+export async function getDueCriteria(
+  database: SqlDatabase,
+  date: Date,
+  spaceId: string | null = null,
+): Promise<DueCriteria> {
+  const { reviewIntervalDays, unusedThresholdDays } =
+    await getSettings(database);
+  return { reviewIntervalDays, unusedThresholdDays, date, spaceId };
+}
+
+/**
+ * The only definition of the due rule: a `FROM … WHERE …` clause for each of
+ * three disjoint sets. The `held_long` and `unused` items are due.
+ */
+export function buildQueueClauses(
+  criteria: DueCriteria,
+): Record<'held_long' | 'unused' | 'deferred', SqlStatement> {
+  const { date, reviewIntervalDays, unusedThresholdDays } = criteria;
+  const isInSpace = buildSpaceCondition(criteria.spaceId);
+  const isUnused = sql`unusedSince < ${getCutoffTimestamp(date, unusedThresholdDays)}`;
+  const isReviewExpired = sql`unreviewedSince < ${getCutoffTimestamp(date, reviewIntervalDays)}`;
+  const isDeferred = sql`unusedDaysAtReview >= ${unusedThresholdDays} AND NOT (${isReviewExpired})`;
+  const fromUnusedItems = sql`FROM items INDEXED BY items_unused_queue
+    WHERE status IN ('stored', 'to_organize') AND ${isUnused} AND ${isInSpace}`;
+  return {
+    held_long: sql`FROM items INDEXED BY items_held_long_queue
+      WHERE status = 'stored' AND ${isReviewExpired} AND NOT (${isUnused}) AND ${isInSpace}`,
+    unused: sql`${fromUnusedItems} AND NOT (${isDeferred})`,
+    deferred: sql`${fromUnusedItems} AND ${isDeferred}`,
+  };
+}
+
+export function countDueItems(
+  database: SqlDatabase,
+  criteria: DueCriteria,
+): Promise<number> {
+  const clauses = buildQueueClauses(criteria);
+  return queryNumber(
+    database,
+    sql`SELECT (SELECT count(*) ${clauses.held_long}) + (SELECT count(*) ${clauses.unused}) AS dueCount`,
+  );
+}
+
+async function hasDueItems(
+  database: SqlDatabase,
+  criteria: DueCriteria,
+): Promise<boolean> {
+  const clauses = buildQueueClauses(criteria);
+  const query = sql`SELECT EXISTS (SELECT 1 ${clauses.held_long}) OR EXISTS (SELECT 1 ${clauses.unused}) AS isDue`;
+  return (await queryNumber(database, query)) === 1;
+}
+
+/**
+ * Finds the first day from `criteria.date` on which any item is due, or null if
+ * none ever is. A due item stays due until it is written, which permits a binary search.
+ */
+export async function findFirstDueDate(
+  database: SqlDatabase,
+  criteria: DueCriteria,
+): Promise<CalendarDate | null> {
+  let firstDueDate: CalendarDate | null = null;
+  let minDayOffset = 0;
+  let maxDayOffset = criteria.reviewIntervalDays + criteria.unusedThresholdDays;
+  while (minDayOffset <= maxDayOffset) {
+    const dayOffset = Math.floor((minDayOffset + maxDayOffset) / 2);
+    const date = addDays(criteria.date, dayOffset);
+    if (await hasDueItems(database, { ...criteria, date })) {
+      firstDueDate = toCalendarDate(date);
+      maxDayOffset = dayOffset - 1;
+    } else {
+      minDayOffset = dayOffset + 1;
+    }
+  }
+  return firstDueDate;
+}

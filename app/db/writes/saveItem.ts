@@ -1,0 +1,69 @@
+import { toCalendarDate } from '@app/domain/calendarDate';
+import { type ItemFields, validateItemFields } from '@app/domain/item';
+import {
+  applyFields,
+  createItem,
+  type ItemTransition,
+} from '@app/domain/itemTransitions';
+
+import type { DataContext } from '../DataContext';
+import { buildDraftsDelete, findDraft } from '../repositories/draftRepository';
+import {
+  buildIdCondition,
+  buildTransitionStatements,
+  findItem,
+} from '../repositories/itemRepository';
+import { copyPhoto, deletePhotos } from './photoFiles';
+
+/**
+ * Creates or updates the item `itemId`, and consumes the draft with that id.
+ * A `fields.photoPath` that belongs to another item is copied.
+ */
+export async function saveItem(
+  context: DataContext,
+  { itemId, fields }: { itemId: string; fields: ItemFields },
+): Promise<ItemTransition> {
+  const { database, clock } = context;
+  const now = clock.getNow().toISOString();
+  const storedItem = await findItem(database, itemId);
+  const draft = await findDraft(database, itemId);
+
+  // After a time zone change, a stored purchaseDate can be later than today.
+  const today = toCalendarDate(now);
+  const storedDate = storedItem?.purchaseDate ?? today;
+  const validFields = validateItemFields(
+    fields,
+    storedDate > today ? storedDate : today,
+  );
+
+  const ownedPhotoPaths = [
+    storedItem?.photoPath ?? null,
+    draft?.photoPath ?? null,
+  ];
+  let copiedPhotoPath: string | null = null;
+  if (
+    validFields.photoPath &&
+    !ownedPhotoPaths.includes(validFields.photoPath)
+  ) {
+    copiedPhotoPath = await copyPhoto(context, validFields.photoPath);
+    validFields.photoPath = copiedPhotoPath;
+  }
+
+  const transition = storedItem
+    ? applyFields(storedItem, validFields, now)
+    : createItem(itemId, validFields, now);
+  try {
+    await database.executeBatch([
+      ...buildTransitionStatements(transition),
+      buildDraftsDelete(buildIdCondition([itemId])),
+    ]);
+  } catch (error) {
+    await deletePhotos(context, [copiedPhotoPath]);
+    throw error;
+  }
+  await deletePhotos(
+    context,
+    ownedPhotoPaths.filter(path => path !== validFields.photoPath),
+  );
+  return transition;
+}

@@ -1,0 +1,72 @@
+/** Prices are integers in thousandths of a unit, whatever the currency. */
+export const PRICE_SCALE = 1000;
+
+export const MAX_UNIT_PRICE = 999_999_999_999 * PRICE_SCALE;
+
+export type DecimalSeparator = '.' | ',';
+
+export type PriceParseResult =
+  { price: number } | { error: 'ambiguous' | 'invalid' };
+
+// Groups of two digits are the Indian system's, as in 1,24,900.
+const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
+  '.': /^(\d*|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.(\d*))?$/,
+  ',': /^(\d*|[1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
+};
+
+function parseWithSeparator(
+  text: string,
+  separator: DecimalSeparator,
+): number | null {
+  const match = NUMBER_PATTERNS[separator].exec(text);
+  if (!match || !/\d/.test(text)) {
+    return null;
+  }
+  const [, integerPart = '', fractionPart = ''] = match;
+  const amount = Number(`0${integerPart.replace(/\D/g, '')}.${fractionPart}`);
+  return Math.round(amount * PRICE_SCALE);
+}
+
+/**
+ * Parses an amount with either decimal separator and optional digit grouping.
+ * Text that is valid with both, such as "1,249", needs `preferredSeparator`.
+ */
+export function parsePrice(
+  text: string,
+  preferredSeparator?: DecimalSeparator,
+): PriceParseResult {
+  const numberText = text.trim().replace(/[\s'’](?=\d{3}(\D|$))/g, '');
+  const pointPrice = parseWithSeparator(numberText, '.');
+  const commaPrice = parseWithSeparator(numberText, ',');
+  const isAmbiguous =
+    pointPrice !== null && commaPrice !== null && pointPrice !== commaPrice;
+  if (isAmbiguous && !preferredSeparator) {
+    return { error: 'ambiguous' };
+  }
+  const price =
+    preferredSeparator === ','
+      ? (commaPrice ?? pointPrice)
+      : (pointPrice ?? commaPrice);
+  return price === null || price > MAX_UNIT_PRICE
+    ? { error: 'invalid' }
+    : { price };
+}
+
+/** Formats `price` for `parsePrice`. It avoids three decimals, which are ambiguous. */
+export function formatPriceAmount(price: number): string {
+  return (price / PRICE_SCALE).toFixed(price % 10 === 0 ? 2 : 4);
+}
+
+const currencyFormats = new Map<string, Intl.NumberFormat>();
+
+export function formatPrice(price: number, currencyCode: string): string {
+  let format = currencyFormats.get(currencyCode);
+  if (!format) {
+    format = new Intl.NumberFormat('en-US', {
+      style: 'currency',
+      currency: currencyCode,
+    });
+    currencyFormats.set(currencyCode, format);
+  }
+  return format.format(price / PRICE_SCALE);
+}

@@ -1,0 +1,24 @@
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Trims `text` and strips NUL, at which the phone's SQLite driver truncates. */
+export function sanitizeText(text: string): string {
+  return text.replaceAll('\0', '').trim();
+}
+
+/** Folds case, accents and apostrophe styles, for searching and sorting. */
+export function toSearchKey(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
+    .toLowerCase()
+    .replaceAll('ς', 'σ')
+    .replace(/[‘’ʼ]/g, "'");
+}
+
+/** Folds case in every script and keeps accents, for comparing names. */
+export function foldCase(text: string): string {
+  return text.toLowerCase().toUpperCase().normalize('NFC');
+}

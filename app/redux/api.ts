@@ -1,0 +1,18 @@
+import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+
+import type { OperationError } from '@app/domain/operationError';
+
+export const ALL_TAGS = [
+  'Space',
+  'Item',
+  'Draft',
+  'Settings',
+  'Today',
+] as const;
+
+/** The cache over SQLite. Each file in `endpoints/` injects one resource's endpoints. */
+export const api = createApi({
+  baseQuery: fakeBaseQuery<OperationError>(),
+  tagTypes: ALL_TAGS,
+  endpoints: () => ({}),
+});

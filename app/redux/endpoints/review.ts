@@ -1,0 +1,20 @@
+import {
+  countDueItems,
+  getDueCriteria,
+} from '@app/db/repositories/dueRepository';
+
+import { api } from '../api';
+import { defineRead } from '../queryFunctions';
+
+export const reviewApi = api.injectEndpoints({
+  endpoints: build => ({
+    countDueItems: build.query({
+      queryFn: defineRead(async ({ database, clock }) =>
+        countDueItems(database, await getDueCriteria(database, clock.getNow())),
+      ),
+      providesTags: ['Item', 'Settings', 'Today'],
+    }),
+  }),
+});
+
+export const { useCountDueItemsQuery } = reviewApi;
