@@ -1,0 +1,121 @@
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useMemo,
+  useState,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { createId } from '@app/domain/id';
+
+import {
+  OverlayContext,
+  type Overlays,
+  type ToastOptions,
+} from './OverlayContext';
+import { Sheet } from './Sheet';
+import { Toast } from './Toast';
+
+type ToastState = ToastOptions & { id: string; hideToast(): void };
+
+type SheetState = {
+  id: string;
+  content: ReactNode;
+  isOpen: boolean;
+  dismissSheet(): void;
+};
+
+type Props = PropsWithChildren<{
+  /** The height of a bottom bar that toasts must clear, without the safe area. */
+  bottomBarHeight?: number;
+}>;
+
+/** Shows one toast and one sheet above `children`. */
+export function OverlayHost({
+  bottomBarHeight = 0,
+  children,
+}: Props): ReactElement {
+  const parentOverlays = useContext(OverlayContext);
+  const [toast, setToast] = useState<ToastState | null>(null);
+  const [sheet, setSheet] = useState<SheetState | null>(null);
+
+  const overlays = useMemo<Overlays>(() => {
+    function showToast(options: ToastOptions): () => void {
+      const id = createId();
+      function hideToast(): void {
+        setToast(current => (current?.id === id ? null : current));
+      }
+      setToast({ ...options, id, hideToast });
+      return hideToast;
+    }
+
+    function showSheet<Result>(
+      renderContent: (closeSheet: (result?: Result) => void) => ReactNode,
+    ): Promise<Result | undefined> {
+      const id = createId();
+      Keyboard.dismiss();
+      return new Promise(resolve => {
+        function closeSheet(result?: Result): void {
+          setSheet(current =>
+            current?.id === id ? { ...current, isOpen: false } : current,
+          );
+          resolve(result);
+        }
+        setSheet({
+          id,
+          content: renderContent(closeSheet),
+          isOpen: true,
+          dismissSheet: () => closeSheet(),
+        });
+      });
+    }
+
+    return {
+      showToast,
+      showRootToast: parentOverlays?.showRootToast ?? showToast,
+      showSheet,
+    };
+  }, [parentOverlays]);
+
+  return (
+    <OverlayContext value={overlays}>
+      <View style={styles.host}>
+        {/* Never flattened: reparenting the screen would reset its native views. */}
+        <View
+          collapsable={false}
+          aria-hidden={sheet?.isOpen}
+          style={styles.host}
+        >
+          {children}
+        </View>
+        {toast && (
+          <Toast
+            key={toast.id}
+            message={toast.message}
+            action={toast.action}
+            bottomOffset={bottomBarHeight}
+            onHide={toast.hideToast}
+          />
+        )}
+        {sheet && (
+          <Sheet
+            key={sheet.id}
+            isOpen={sheet.isOpen}
+            onDismiss={sheet.dismissSheet}
+            onClosed={() =>
+              setSheet(current => (current?.id === sheet.id ? null : current))
+            }
+          >
+            {sheet.content}
+          </Sheet>
+        )}
+      </View>
+    </OverlayContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { flex: 1 },
+});

@@ -1,0 +1,1 @@
+export { renderWithAdSlot } from './components/AdSlot';

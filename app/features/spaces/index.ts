@@ -1,0 +1,2 @@
+export { SpaceEditorScreen } from './screens/SpaceEditorScreen';
+export { SpacesScreen } from './screens/SpacesScreen';

@@ -1,0 +1,3 @@
+export { AppFrame } from './components/AppFrame';
+export { useStartup } from './hooks/useStartup';
+export { DatabaseErrorScreen } from './screens/DatabaseErrorScreen';

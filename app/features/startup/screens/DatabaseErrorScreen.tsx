@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { ErrorScreen } from './ErrorScreen';
+
+type Props = { errorCode: string | undefined; onRetry(): void };
+
+function getErrorMessage(errorCode: string | undefined): string {
+  switch (errorCode) {
+    case 'storage_full':
+      return 'Your phone is out of storage. Nothing has been deleted. Free up some room, then try again.';
+    case 'newer_database':
+      return 'They were saved by a newer version of Tuckaway. Nothing has been deleted. Update the app, then try again.';
+    case 'corrupt_database':
+      return 'The file that holds them looks damaged. Nothing has been deleted. Try again, or restore a backup.';
+    default:
+      return 'Nothing has been deleted. Try again, or restart your phone if this keeps happening.';
+  }
+}
+
+export function DatabaseErrorScreen({
+  errorCode,
+  onRetry,
+}: Props): ReactElement {
+  return (
+    <ErrorScreen
+      title="We couldn’t open your items"
+      message={getErrorMessage(errorCode)}
+      onRetry={onRetry}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+// Not implemented yet: these exports reserve the routes.
+export function StatsScreen(): null {
+  return null;
+}
