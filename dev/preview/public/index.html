@@ -1,0 +1,16 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Tuckaway</title>
+    <link rel="icon" href="/icon.png" />
+    <link rel="stylesheet" href="/shell.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <div id="launch-screen" class="shell">
+      <div class="phone"><img src="/icon.png" alt="Tuckaway" /></div>
+    </div>
+  </body>
+</html>

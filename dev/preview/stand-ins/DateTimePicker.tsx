@@ -1,0 +1,4 @@
+// Not implemented yet.
+export function DateTimePicker(): null {
+  return null;
+}

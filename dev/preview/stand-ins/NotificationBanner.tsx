@@ -1,0 +1,4 @@
+// Not implemented yet.
+export function NotificationBanner(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type { ReminderScheduler } from '@app/services/ReminderScheduler';
+
+// Not implemented yet.
+export function createReminderScheduler(): ReminderScheduler {
+  return {} as ReminderScheduler;
+}

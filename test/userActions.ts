@@ -1,0 +1,47 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+// Each pass lets one round of queries resolve and renders the result, which can start more queries.
+const FLUSH_PASS_COUNT = 5;
+const FLUSH_PASS_MS = 40;
+
+/** Runs `action`, if given, then the promises, short timers and renders that follow from it. */
+export async function flushUpdates(action?: () => unknown) {
+  await act(async () => action?.());
+  for (let passIndex = 0; passIndex < FLUSH_PASS_COUNT; passIndex += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(FLUSH_PASS_MS));
+  }
+}
+
+/** Advances the timers. The fake clock moves only through `clock.setNow`. */
+export function advanceTimers(milliseconds: number) {
+  return flushUpdates(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+export function fireAndFlush(element, eventName: string, ...eventArguments) {
+  fireEvent(element, eventName, ...eventArguments);
+  return flushUpdates();
+}
+
+export function pressButton(name: string | RegExp) {
+  return fireAndFlush(screen.getByRole('button', { name }), 'press');
+}
+
+export function pressRadio(name: string | RegExp) {
+  return fireAndFlush(screen.getByRole('radio', { name }), 'press');
+}
+
+export function fillField(label: string, text: string) {
+  return fireAndFlush(screen.getByLabelText(label), 'changeText', text);
+}
+
+/** By test id, because the role of a tab differs between iOS and Android. */
+export function openTab(
+  label: 'Spaces' | 'Items' | 'Review' | 'Stats' | 'Settings',
+) {
+  return fireAndFlush(screen.getByTestId(`tab-${label}`), 'press');
+}
+
+/** Picks `value` in the open date or time picker. */
+export function pickDateTime(value: Date) {
+  return fireAndFlush(screen.getByTestId('date-time-picker'), 'change', value);
+}
