@@ -1,8 +1,6 @@
-// Not implemented yet: these exports reserve the routes.
-export function QuickAddScreen(): null {
-  return null;
-}
+export { UnnamedPhotosNotice } from './components/UnnamedPhotosNotice';
 
-export function UnnamedPhotosNotice(): null {
+// Not implemented yet: this export reserves the route.
+export function QuickAddScreen(): null {
   return null;
 }
