@@ -1,8 +1,6 @@
-// Not implemented yet: these exports reserve the routes.
-export function BackupScreen(): null {
-  return null;
-}
+export { BackupScreen } from './screens/BackupScreen';
 
+// Not implemented yet.
 export function RestoreBackupButton(): null {
   return null;
 }
