@@ -1,0 +1,48 @@
+import { buildItem, NOW } from '@test/factories';
+import { openTestContext } from '@test/testContext';
+
+import { loadDataset } from '../repositories/datasetRepository';
+import { findItem } from '../repositories/itemRepository';
+import {
+  changeItemsStatus,
+  markItemsReviewed,
+  markItemsUsed,
+  markItemsUsedAndReviewed,
+  revertUpdate,
+} from './itemUpdates';
+
+it.each([
+  {
+    write: markItemsReviewed,
+    expected: { lastReviewedAt: NOW, lastUsedAt: null },
+  },
+  { write: markItemsUsed, expected: { lastReviewedAt: null, lastUsedAt: NOW } },
+  {
+    write: markItemsUsedAndReviewed,
+    expected: { lastReviewedAt: NOW, lastUsedAt: NOW },
+  },
+])('$write.name sets only its own timestamps', async ({ write, expected }) => {
+  const item = buildItem();
+  const context = await openTestContext({ items: [item] });
+
+  await write(context, [item.id]);
+
+  expect(await findItem(context.database, item.id)).toEqual({
+    ...item,
+    ...expected,
+  });
+});
+
+it('reverts the fields and the history of a status change', async () => {
+  const item = buildItem({ status: 'organized', disposalMethod: 'sold' });
+  const context = await openTestContext({ items: [item] });
+  const expectedDataset = await loadDataset(context.database);
+  const record = await changeItemsStatus(context, {
+    itemIds: [item.id],
+    status: 'stored',
+  });
+
+  await revertUpdate(context, record);
+
+  expect(await loadDataset(context.database)).toEqual(expectedDataset);
+});
