@@ -37,3 +37,13 @@ export const DEFAULT_SETTINGS: Settings = {
   currencyCode: 'USD',
   lastBackupAt: null,
 };
+
+export type DaySettingName = 'reviewIntervalDays' | 'unusedThresholdDays';
+
+/** Returns null unless `text` is an integer from 1 to `MAX_DAY_SETTING`, with optional grouping. */
+export function parseDaySetting(text: string): number | null {
+  if (!/^\d+(,\d{3})?$/.test(text.trim())) {
+    return null;
+  }
+  return daySettingSchema.safeParse(Number(text.replace(',', ''))).data ?? null;
+}

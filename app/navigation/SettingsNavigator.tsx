@@ -2,7 +2,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { BackupScreen } from '@app/features/backup';
-import { PrivacyScreen, SettingsScreen } from '@app/features/settings';
+import {
+  CurrencyScreen,
+  DaySettingScreen,
+  PrivacyScreen,
+  SettingsScreen,
+} from '@app/features/settings';
 import { useTheme } from '@app/theme/ThemeProvider';
 
 import { createStackOptions } from './navigationStyles';
@@ -19,6 +24,8 @@ export function SettingsNavigator(): ReactElement {
         component={SettingsScreen}
         options={{ headerShown: false }}
       />
+      <Stack.Screen name="DaySetting" component={DaySettingScreen} />
+      <Stack.Screen name="Currency" component={CurrencyScreen} />
       <Stack.Screen
         name="Backup"
         component={BackupScreen}

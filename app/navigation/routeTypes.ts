@@ -8,6 +8,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { DaySettingName } from '@app/domain/settings';
 import type { ItemStatus } from '@app/domain/status';
 import type { PickedDocument } from '@app/services/fileTransferServices';
 
@@ -18,6 +19,8 @@ export type SpacesStackParams = {
 
 export type SettingsStackParams = {
   Settings: undefined;
+  DaySetting: { settingName: DaySettingName };
+  Currency: undefined;
   Backup: undefined;
   Privacy: undefined;
 };

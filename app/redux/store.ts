@@ -12,10 +12,16 @@ import type { DataContext } from '@app/db/DataContext';
 import { toCalendarDate } from '@app/domain/calendarDate';
 
 import { api } from './api';
+import { reminderPermissionSlice } from './reminderPermissionSlice';
 import { todaySlice } from './todaySlice';
 import { undoSlice } from './undoSlice';
 
-const rootReducer = combineSlices(api, todaySlice, undoSlice);
+const rootReducer = combineSlices(
+  api,
+  reminderPermissionSlice,
+  todaySlice,
+  undoSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 

@@ -13,6 +13,8 @@ export type AppInfo = {
 
 export type AppLifecycle = {
   onForeground(listener: () => void): Unsubscribe;
+  /** Reports leaving the foreground, after which timers may never fire. */
+  onBackground(listener: () => void): Unsubscribe;
 };
 
 export type SystemUi = {

@@ -28,8 +28,11 @@ export async function createPreviewServices(): Promise<AppServices> {
       buildNumber: '1',
       regionCurrencyCode: 'USD',
     },
-    // On a phone, changing a device setting means leaving the app and returning to it.
-    appLifecycle: { onForeground: subscribeToDeviceState },
+    appLifecycle: {
+      // On a phone, changing a device setting means leaving the app and returning to it.
+      onForeground: subscribeToDeviceState,
+      onBackground: () => () => undefined,
+    },
     clock: { getNow: getDeviceTime },
     crashReporter: {
       captureException: error => console.info('Crash report:', error),

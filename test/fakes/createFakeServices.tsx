@@ -32,12 +32,15 @@ function createFakeNetworkMonitor() {
 /** One fake phone. Its files and stored values outlive a render, so it can launch the app again. */
 export function createFakeServices(fileStorage?: MemoryFileStorage) {
   const foregroundEmitter = createEmitter();
+  const backgroundEmitter = createEmitter();
   const storedValues = new Map();
   return {
     ...createFakeDataServices(fileStorage),
     appLifecycle: {
       onForeground: foregroundEmitter.subscribe,
       emitForeground: foregroundEmitter.emit,
+      onBackground: backgroundEmitter.subscribe,
+      emitBackground: backgroundEmitter.emit,
     },
     dialogPresenter: createDialogPresenter(),
     documentPicker: {

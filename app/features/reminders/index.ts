@@ -1,8 +1,3 @@
-// Not implemented yet: these exports reserve the routes.
-export function useReminders(): null {
-  return null;
-}
-
-export function ReminderOffer(): null {
-  return null;
-}
+export { ReminderOffer } from './components/ReminderOffer';
+export { ReminderSwitchRow } from './components/ReminderSwitchRow';
+export { useReminders } from './hooks/useReminders';

@@ -1,8 +1,4 @@
-// Not implemented yet: these exports reserve the routes.
-export function SettingsScreen(): null {
-  return null;
-}
-
-export function PrivacyScreen(): null {
-  return null;
-}
+export { CurrencyScreen } from './screens/CurrencyScreen';
+export { DaySettingScreen } from './screens/DaySettingScreen';
+export { PrivacyScreen } from './screens/PrivacyScreen';
+export { SettingsScreen } from './screens/SettingsScreen';

@@ -6,6 +6,7 @@
     <title>Tuckaway</title>
     <link rel="icon" href="/icon.png" />
     <link rel="stylesheet" href="/shell.css" />
+    <link rel="stylesheet" href="/system-ui.css" />
   </head>
   <body>
     <div id="root"></div>

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING } from '@app/theme/theme';
+import { useTheme } from '@app/theme/ThemeProvider';
+
+import { AppTextInput } from './AppTextInput';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+type Props = {
+  /** The accessible name and the placeholder. */
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+};
+
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.field, { backgroundColor: colors.fill }]}>
+      <Icon name="magnify" size={20} color={colors.textSecondary} />
+      <AppTextInput
+        label={label}
+        placeholder={label}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        value={value}
+        onChangeText={onChangeText}
+        style={styles.input}
+      />
+      {value !== '' && (
+        <Touchable
+          label="Clear search"
+          onPress={() => onChangeText('')}
+          style={styles.clearButton}
+        >
+          <Icon name="close-circle" size={18} color={colors.textSecondary} />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: 10,
+    borderRadius: RADIUS.control,
+  },
+  input: { flex: 1, minHeight: SPACING.minTouchTarget },
+  clearButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SPACING.minTouchTarget,
+    height: SPACING.minTouchTarget,
+  },
+});
