@@ -23,5 +23,7 @@ export type FileStorage = {
   readText(path: string): Promise<string>;
   /** Encodes as UTF-8, and replaces an existing file. */
   writeText(path: string, text: string): Promise<void>;
+  /** Sums the sizes of the files directly in `path`, or returns 0 if `path` does not exist. */
+  getDirectoryByteCount(path: string): Promise<number>;
   getFreeByteCount(): Promise<number>;
 };

@@ -126,6 +126,10 @@ export function createMemoryFileStorage({
     readBytes: async path => getBytes(path),
     readText: async path => new TextDecoder().decode(getBytes(path)),
     writeText: (path, text) => writeBytes(path, new TextEncoder().encode(text)),
+    getDirectoryByteCount: async directory =>
+      [...files]
+        .filter(([path]) => getParentPath(path) === directory)
+        .reduce((sum, [, bytes]) => sum + bytes.length, 0),
     getFreeByteCount: async () => Number.MAX_SAFE_INTEGER,
   };
 }
