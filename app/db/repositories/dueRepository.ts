@@ -5,12 +5,16 @@ import {
   getCutoffTimestamp,
   toCalendarDate,
 } from '@app/domain/calendarDate';
+import type { QueueName } from '@app/domain/review';
 import type { Settings } from '@app/domain/settings';
 import type { SqlDatabase, SqlStatement } from '@app/services/SqlDatabase';
 
 import { queryNumber, sql } from '../sql';
 import { buildSpaceCondition } from './itemRepository';
 import { getSettings } from './settingsRepository';
+
+// Far above the day settings' maximum, because timestamps lie in the future after the clock moves back.
+const MAX_DUE_DAY_OFFSET = 30_000;
 
 export type DueCriteria = Pick<
   Settings,
@@ -32,20 +36,25 @@ export async function getDueCriteria(
   return { reviewIntervalDays, unusedThresholdDays, date, spaceId };
 }
 
+/** Builds the `FROM … WHERE …` clause of the items that can be reviewed, due or not. */
+export function buildReviewableClause(spaceId: string | null): SqlStatement {
+  return sql`FROM items INDEXED BY items_unused_queue
+    WHERE status IN ('stored', 'to_organize') AND ${buildSpaceCondition(spaceId)}`;
+}
+
 /**
  * The only definition of the due rule: a `FROM … WHERE …` clause for each of
  * three disjoint sets. The `held_long` and `unused` items are due.
  */
 export function buildQueueClauses(
   criteria: DueCriteria,
-): Record<'held_long' | 'unused' | 'deferred', SqlStatement> {
+): Record<QueueName, SqlStatement> {
   const { date, reviewIntervalDays, unusedThresholdDays } = criteria;
   const isInSpace = buildSpaceCondition(criteria.spaceId);
   const isUnused = sql`unusedSince < ${getCutoffTimestamp(date, unusedThresholdDays)}`;
   const isReviewExpired = sql`unreviewedSince < ${getCutoffTimestamp(date, reviewIntervalDays)}`;
   const isDeferred = sql`unusedDaysAtReview >= ${unusedThresholdDays} AND NOT (${isReviewExpired})`;
-  const fromUnusedItems = sql`FROM items INDEXED BY items_unused_queue
-    WHERE status IN ('stored', 'to_organize') AND ${isUnused} AND ${isInSpace}`;
+  const fromUnusedItems = sql`${buildReviewableClause(criteria.spaceId)} AND ${isUnused}`;
   return {
     held_long: sql`FROM items INDEXED BY items_held_long_queue
       WHERE status = 'stored' AND ${isReviewExpired} AND NOT (${isUnused}) AND ${isInSpace}`,
@@ -84,7 +93,7 @@ export async function findFirstDueDate(
 ): Promise<CalendarDate | null> {
   let firstDueDate: CalendarDate | null = null;
   let minDayOffset = 0;
-  let maxDayOffset = criteria.reviewIntervalDays + criteria.unusedThresholdDays;
+  let maxDayOffset = MAX_DUE_DAY_OFFSET;
   while (minDayOffset <= maxDayOffset) {
     const dayOffset = Math.floor((minDayOffset + maxDayOffset) / 2);
     const date = addDays(criteria.date, dayOffset);

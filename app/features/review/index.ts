@@ -1,8 +1,2 @@
-// Not implemented yet: these exports reserve the routes.
-export function ReviewScreen(): null {
-  return null;
-}
-
-export function SpaceReviewScreen(): null {
-  return null;
-}
+export { ReviewScreen } from './screens/ReviewScreen';
+export { SpaceReviewScreen } from './screens/SpaceReviewScreen';

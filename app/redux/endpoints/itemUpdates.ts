@@ -48,12 +48,15 @@ export const itemUpdatesApi = api.injectEndpoints({
       queryFn: defineAuxiliaryWrite(setDisposalMethod),
       invalidatesTags: ['Item'],
     }),
+    // Returns the reverted item ids.
     undoLatestUpdate: build.mutation({
       queryFn: defineWrite(async (context, _argument, { getState }) => {
         const record = selectUndoRecord(getState() as RootState);
-        if (record) {
-          await revertUpdate(context, record);
+        if (!record) {
+          return [];
         }
+        await revertUpdate(context, record);
+        return record.previousItems.map(item => item.id);
       }),
       invalidatesTags: ['Item'],
     }),

@@ -1,3 +1,4 @@
+import { getReviewQueue, getSpaceReview } from '@app/db/reads/reviewReads';
 import {
   countDueItems,
   getDueCriteria,
@@ -14,7 +15,19 @@ export const reviewApi = api.injectEndpoints({
       ),
       providesTags: ['Item', 'Settings', 'Today'],
     }),
+    getReviewQueue: build.query({
+      queryFn: defineRead(getReviewQueue),
+      providesTags: ['Item', 'Space', 'Settings', 'Today'],
+    }),
+    getSpaceReview: build.query({
+      queryFn: defineRead(getSpaceReview),
+      providesTags: ['Item'],
+    }),
   }),
 });
 
-export const { useCountDueItemsQuery } = reviewApi;
+export const {
+  useCountDueItemsQuery,
+  useGetReviewQueueQuery,
+  useGetSpaceReviewQuery,
+} = reviewApi;

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { IconTile } from '@app/components/IconTile';
+import { ListRow } from '@app/components/ListRow';
+import { ListSection } from '@app/components/ListSection';
+import { useOverlays } from '@app/components/overlays/OverlayContext';
+import { SheetLayout } from '@app/components/overlays/SheetLayout';
+import { pluralize } from '@app/domain/formatting';
+import type { SpaceSummary } from '@app/domain/space';
+import type { RootNavigation } from '@app/navigation/routeTypes';
+
+type Props = { spaces: SpaceSummary[] };
+
+export function countReviewableItems({ statusCounts }: SpaceSummary): number {
+  return statusCounts.stored + statusCounts.to_organize;
+}
+
+export function SpaceReviewRow({ spaces }: Props): ReactElement {
+  const navigation = useNavigation<RootNavigation>();
+  const { showSheet } = useOverlays();
+
+  async function startSpaceReview(): Promise<void> {
+    const spaceId = await showSheet<string>(closeSheet => (
+      <SheetLayout
+        title="Which space?"
+        message="You’ll see everything there that’s Stored or To organize."
+      >
+        <ListSection separatorInset="icon">
+          {spaces.map(space => (
+            <ListRow
+              key={space.id}
+              title={space.name}
+              value={pluralize(countReviewableItems(space), 'item')}
+              leading={<IconTile icon={space.icon} colorHex={space.colorHex} />}
+              hasChevron
+              onPress={() => closeSheet(space.id)}
+            />
+          ))}
+        </ListSection>
+      </SheetLayout>
+    ));
+    if (spaceId) {
+      navigation.navigate('SpaceReview', { spaceId });
+    }
+  }
+
+  return (
+    <ListRow
+      title="Go through a whole space"
+      subtitle="For a new season or before a move"
+      leading={<IconTile icon="clipboard-check" />}
+      hasChevron
+      onPress={startSpaceReview}
+    />
+  );
+}
