@@ -1,4 +1,8 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import {
+  Image,
+  type ImageContentFit,
+  type ImageLoadEventData,
+} from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -16,6 +20,8 @@ type Props = {
   label?: string;
   placeholderSize?: number;
   contentFit?: ImageContentFit;
+  onLoad?(event: ImageLoadEventData): void;
+  onError?(): void;
 };
 
 /** Shows a placeholder icon if `photoPath` is null or its file fails to load. */
@@ -25,6 +31,8 @@ export function ItemPhoto({
   label,
   placeholderSize = 26,
   contentFit = 'cover',
+  onLoad,
+  onError,
 }: Props): ReactElement {
   const { colors } = useTheme();
   const { fileStorage } = useServices();
@@ -47,7 +55,11 @@ export function ItemPhoto({
           cachePolicy="memory"
           contentFit={contentFit}
           recyclingKey={photoPath}
-          onError={() => setFailedPhotoPath(photoPath)}
+          onLoad={onLoad}
+          onError={() => {
+            setFailedPhotoPath(photoPath);
+            onError?.();
+          }}
           style={StyleSheet.absoluteFill}
         />
       ) : (

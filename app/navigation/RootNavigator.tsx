@@ -9,6 +9,7 @@ import { QuickAddScreen } from '@app/features/quick-add';
 import { SpaceReviewScreen } from '@app/features/review';
 import { SpaceEditorScreen } from '@app/features/spaces';
 import { SpreadsheetImportScreen } from '@app/features/spreadsheet';
+import { useSpaces } from '@app/hooks/useSpaces';
 import { SPACING } from '@app/theme/theme';
 import { useTheme } from '@app/theme/ThemeProvider';
 
@@ -26,6 +27,7 @@ const QuickAddModal = createModalScreen(QuickAddScreen);
 
 export function RootNavigator(): ReactElement {
   const theme = useTheme();
+  const spaces = useSpaces();
   return (
     <NavigationContainer
       theme={createNavigationTheme(theme)}
@@ -44,9 +46,9 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen
           name="Tabs"
           component={TabNavigator}
-          options={({ route }) => ({
+          options={({ navigation }) => ({
             headerShown: false,
-            title: getBackTitle(route),
+            title: getBackTitle(navigation.getState(), spaces),
           })}
         />
         <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />

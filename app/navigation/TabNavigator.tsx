@@ -3,14 +3,15 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import {
-  getFocusedRouteNameFromRoute,
-  type Route,
+  findFocusedRoute,
+  type NavigationState,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@app/components/Icon';
+import type { Space } from '@app/domain/space';
 import { renderWithAdSlot } from '@app/features/ads';
 import { useDraftRestore } from '@app/features/item-editor';
 import { ItemsScreen } from '@app/features/items';
@@ -22,7 +23,7 @@ import { SPACING } from '@app/theme/theme';
 import { useTheme } from '@app/theme/ThemeProvider';
 import { FONT_FAMILIES, TEXT_STYLES } from '@app/theme/typography';
 
-import type { TabParams } from './routeTypes';
+import type { SpacesStackParams, TabParams } from './routeTypes';
 import { SettingsNavigator } from './SettingsNavigator';
 import { SpacesNavigator } from './SpacesNavigator';
 
@@ -58,12 +59,18 @@ const TABS: Record<
 const Tab = createBottomTabNavigator<TabParams>();
 
 /** Returns the back button label for screens pushed over the tabs. */
-export function getBackTitle(tabsRoute: Route<'Tabs'>): string {
-  const tabName = getFocusedRouteNameFromRoute(tabsRoute) ?? 'SpacesTab';
-  // From the Spaces tab, the previous screen is one space and not the tab's root.
-  return tabName === 'SpacesTab'
-    ? 'Back'
-    : TABS[tabName as keyof TabParams].label;
+export function getBackTitle(
+  rootState: NavigationState,
+  spaces: Space[],
+): string {
+  const tabsState = rootState.routes[0]?.state;
+  const screenRoute = tabsState && findFocusedRoute(tabsState);
+  if (screenRoute?.name === 'SpaceDetail') {
+    const { spaceId } = screenRoute.params as SpacesStackParams['SpaceDetail'];
+    return spaces.find(space => space.id === spaceId)?.name ?? 'Back';
+  }
+  const tabName = tabsState?.routes[tabsState.index ?? 0]?.name ?? 'SpacesTab';
+  return TABS[tabName as keyof TabParams].label;
 }
 
 function createBadgeOptions(dueCount: number): BottomTabNavigationOptions {

@@ -1,8 +1,2 @@
-// Not implemented yet: these exports reserve the routes.
-export function ItemDetailScreen(): null {
-  return null;
-}
-
-export function PhotoViewerScreen(): null {
-  return null;
-}
+export { ItemDetailScreen } from './screens/ItemDetailScreen';
+export { PhotoViewerScreen } from './screens/PhotoViewerScreen';

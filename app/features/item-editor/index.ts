@@ -1,8 +1,2 @@
-// Not implemented yet: these exports reserve the routes.
-export function ItemEditorScreen(): null {
-  return null;
-}
-
-export function useDraftRestore(): null {
-  return null;
-}
+export { useDraftRestore } from './hooks/useDraftRestore';
+export { ItemEditorScreen } from './screens/ItemEditorScreen';

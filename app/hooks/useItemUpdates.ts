@@ -1,17 +1,9 @@
-import { DisposalSheet } from '@app/components/DisposalSheet';
-import { useOverlays } from '@app/components/overlays/OverlayContext';
 import { STATUS_LABELS } from '@app/constants/statusLabels';
-import type { DisposalMethod } from '@app/domain/disposal';
-import { pluralize } from '@app/domain/formatting';
 import type { ItemStatus } from '@app/domain/status';
-import { itemsApi } from '@app/redux/endpoints/items';
-import {
-  useChangeItemsStatusMutation,
-  useCompleteDisposalMutation,
-} from '@app/redux/endpoints/itemUpdates';
+import { useChangeItemsStatusMutation } from '@app/redux/endpoints/itemUpdates';
 import { useServices } from '@app/services/ServicesContext';
 
-import { useAppStore } from './useAppStore';
+import { useDisposalPrompt } from './useDisposalPrompt';
 import { useUndoToast } from './useUndoToast';
 import { useWriteErrorToast } from './useWriteErrorToast';
 
@@ -31,28 +23,11 @@ type ItemUpdates = {
 };
 
 export function useItemUpdates(): ItemUpdates {
-  const { dispatch } = useAppStore();
   const { hapticFeedback } = useServices();
-  const { showSheet } = useOverlays();
+  const promptDisposal = useDisposalPrompt();
   const showUndoToast = useUndoToast();
   const showWriteError = useWriteErrorToast();
   const [changeItemsStatus] = useChangeItemsStatusMutation();
-  const [completeDisposal] = useCompleteDisposalMutation();
-
-  async function promptDisposalMethod(): Promise<DisposalMethod | undefined> {
-    const { data: disposalCount } = await dispatch(
-      itemsApi.endpoints.countMonthDisposals.initiate(undefined, {
-        subscribe: false,
-        forceRefetch: true,
-      }),
-    );
-    const message = disposalCount
-      ? `That’s ${pluralize(disposalCount, 'thing')} let go this month.`
-      : undefined;
-    return showSheet(closeSheet => (
-      <DisposalSheet message={message} onClose={closeSheet} />
-    ));
-  }
 
   function reportResult(
     error: { code?: string } | undefined,
@@ -77,21 +52,9 @@ export function useItemUpdates(): ItemUpdates {
         status,
       });
       const isDisposal = status === 'organized' && changedItemIds.length > 0;
-      const disposalMethod = isDisposal
-        ? await promptDisposalMethod()
-        : undefined;
-      if (!disposalMethod) {
-        return reportResult(error, message);
-      }
-      const disposal = await completeDisposal({
-        itemIds: changedItemIds,
-        disposalMethod,
-      });
       return reportResult(
-        undefined,
-        disposal.error
-          ? `${message}, but we couldn’t save where it went`
-          : message,
+        error,
+        isDisposal ? await promptDisposal(changedItemIds, message) : message,
       );
     },
   };

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import type { Item } from '@app/domain/item';
+import { type ItemFormValues, toItemFields } from '@app/domain/itemForm';
+import { getFieldErrors } from '@app/domain/operationError';
+import type { FieldErrors } from '@app/domain/validation';
+import { useDisposalPrompt } from '@app/hooks/useDisposalPrompt';
+import { useWriteErrorToast } from '@app/hooks/useWriteErrorToast';
+import { useSaveItemMutation } from '@app/redux/endpoints/items';
+
+type Options = {
+  itemId: string;
+  getValues(): ItemFormValues;
+  waitForPhoto(): Promise<void>;
+  onInvalid(errors: FieldErrors): void;
+};
+
+type SubmitStatus = 'editing' | 'saving' | 'saved';
+
+type SaveListener = (toastMessage: string, savedItem: Item) => void;
+
+type ItemSubmit = {
+  submitStatus: SubmitStatus;
+  submitForm(onSaved: SaveListener): Promise<void>;
+};
+
+export function useItemSubmit({
+  itemId,
+  getValues,
+  waitForPhoto,
+  onInvalid,
+}: Options): ItemSubmit {
+  const navigation = useNavigation();
+  const promptDisposal = useDisposalPrompt();
+  const showWriteError = useWriteErrorToast();
+  const [saveItem] = useSaveItemMutation();
+  const [submitStatus, setSubmitStatus] = useState<SubmitStatus>('editing');
+
+  function reportError(error: { code?: string }): void {
+    const fieldErrors = getFieldErrors(error);
+    if (fieldErrors) {
+      onInvalid(fieldErrors);
+    } else {
+      showWriteError(error);
+    }
+  }
+
+  async function submitForm(onSaved: SaveListener): Promise<void> {
+    setSubmitStatus('saving');
+    await waitForPhoto();
+    // The user can discard the form during a slow resize.
+    if (!navigation.isFocused()) {
+      setSubmitStatus('editing');
+      return;
+    }
+    const result = await saveItem({
+      itemId,
+      fields: toItemFields(getValues()),
+    });
+    if (result.error) {
+      setSubmitStatus('editing');
+      reportError(result.error);
+      return;
+    }
+    setSubmitStatus('saved');
+    const { updatedItem, statusChange } = result.data;
+    const message = `“${updatedItem.name}” saved`;
+    const isDisposal = statusChange?.toStatus === 'organized';
+    onSaved(
+      isDisposal ? await promptDisposal([itemId], message) : message,
+      updatedItem,
+    );
+  }
+
+  return { submitStatus, submitForm };
+}
