@@ -1,4 +1,1 @@
-// Not implemented yet: these exports reserve the routes.
-export function StatsScreen(): null {
-  return null;
-}
+export { StatsScreen } from './screens/StatsScreen';
