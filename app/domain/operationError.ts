@@ -1,3 +1,4 @@
+import { BackupError, type BackupErrorCode } from './backup/backupError';
 import { type FieldErrors, ValidationError } from './validation';
 
 /** A serializable description of a failure. It holds no user text. */
@@ -7,8 +8,11 @@ export type OperationError = {
     | 'storage_full'
     | 'corrupt_database'
     | 'newer_database'
+    | BackupErrorCode
     | 'unknown';
   fieldErrors: FieldErrors;
+  /** For `storage_full`, if the required storage was computed in advance. */
+  missingByteCount?: number;
 };
 
 export class NewerDatabaseError extends Error {
@@ -17,6 +21,18 @@ export class NewerDatabaseError extends Error {
       `Unsupported user_version ${version}: expected at most ${supportedVersion}`,
     );
     this.name = 'NewerDatabaseError';
+  }
+}
+
+export class InsufficientStorageError extends Error {
+  readonly missingByteCount: number;
+
+  constructor(freeByteCount: number, requiredByteCount: number) {
+    super(
+      `Insufficient freeByteCount ${freeByteCount}: expected at least ${requiredByteCount}`,
+    );
+    this.name = 'InsufficientStorageError';
+    this.missingByteCount = requiredByteCount - freeByteCount;
   }
 }
 
@@ -30,6 +46,9 @@ function getErrorCode(error: unknown): OperationError['code'] {
   if (error instanceof NewerDatabaseError) {
     return 'newer_database';
   }
+  if (error instanceof BackupError) {
+    return error.code;
+  }
   if (STORAGE_FULL_PATTERN.test(String(error))) {
     return 'storage_full';
   }
@@ -39,6 +58,10 @@ function getErrorCode(error: unknown): OperationError['code'] {
 }
 
 export function toOperationError(error: unknown): OperationError {
+  if (error instanceof InsufficientStorageError) {
+    const { missingByteCount } = error;
+    return { code: 'storage_full', fieldErrors: {}, missingByteCount };
+  }
   return error instanceof ValidationError
     ? { code: 'validation', fieldErrors: error.fieldErrors }
     : { code: getErrorCode(error), fieldErrors: {} };

@@ -7,6 +7,9 @@ import type {
 
 import type { MemoryFileStorage } from './memoryFileStorage';
 
+// fflate writes no ZIP64, and silently overflows the entry count.
+const MAX_ENTRY_COUNT = 65_535;
+
 export function createMemoryZipArchiver(
   fileStorage: MemoryFileStorage,
 ): ZipArchiver {
@@ -16,11 +19,16 @@ export function createMemoryZipArchiver(
         .filter(([path]) => path.startsWith(`${sourceDirectory}/`))
         .map(([path, bytes]) => [
           path.slice(sourceDirectory.length + 1),
-          bytes,
+          [bytes, { level: path.endsWith('.jpg') ? 0 : 1 }],
         ]);
+      if (entries.length > MAX_ENTRY_COUNT) {
+        throw new Error(
+          `Invalid entry count ${entries.length}: expected at most ${MAX_ENTRY_COUNT}`,
+        );
+      }
       await fileStorage.writeBytes(
         archivePath,
-        zipSync(Object.fromEntries(entries), { level: 1 }),
+        zipSync(Object.fromEntries(entries)),
       );
       onProgress(1);
     },

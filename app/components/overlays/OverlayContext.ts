@@ -14,6 +14,11 @@ export type Overlays = {
   showSheet<Result>(
     renderContent: (closeSheet: (result?: Result) => void) => ReactNode,
   ): Promise<Result | undefined>;
+  /** Blocks the screen with a progress dialog until `task` settles. `fraction` is from 0 to 1. */
+  runWithProgress<Result>(
+    title: string,
+    task: (onProgress: (fraction: number) => void) => Promise<Result>,
+  ): Promise<Result>;
 };
 
 export const OverlayContext = createContext<Overlays | null>(null);

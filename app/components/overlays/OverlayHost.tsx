@@ -15,6 +15,7 @@ import {
   type Overlays,
   type ToastOptions,
 } from './OverlayContext';
+import { ProgressDialog } from './ProgressDialog';
 import { Sheet } from './Sheet';
 import { Toast } from './Toast';
 
@@ -27,12 +28,14 @@ type SheetState = {
   dismissSheet(): void;
 };
 
+type ProgressState = { title: string; percent: number };
+
 type Props = PropsWithChildren<{
   /** The height of a bottom bar that toasts must clear, without the safe area. */
   bottomBarHeight?: number;
 }>;
 
-/** Shows one toast and one sheet above `children`. */
+/** Shows one toast, one sheet and one progress dialog above `children`. */
 export function OverlayHost({
   bottomBarHeight = 0,
   children,
@@ -40,6 +43,7 @@ export function OverlayHost({
   const parentOverlays = useContext(OverlayContext);
   const [toast, setToast] = useState<ToastState | null>(null);
   const [sheet, setSheet] = useState<SheetState | null>(null);
+  const [progress, setProgress] = useState<ProgressState | null>(null);
 
   const overlays = useMemo<Overlays>(() => {
     function showToast(options: ToastOptions): () => void {
@@ -72,10 +76,33 @@ export function OverlayHost({
       });
     }
 
+    async function runWithProgress<Result>(
+      title: string,
+      task: (onProgress: (fraction: number) => void) => Promise<Result>,
+    ): Promise<Result> {
+      let lastPercent = 0;
+      function updateProgress(fraction: number): void {
+        const percent = Math.round(fraction * 100);
+        // A task can report once per file, and a native event can arrive after it ends.
+        if (percent > lastPercent) {
+          lastPercent = percent;
+          setProgress(current => current && { ...current, percent });
+        }
+      }
+      setToast(null);
+      setProgress({ title, percent: 0 });
+      try {
+        return await task(updateProgress);
+      } finally {
+        setProgress(null);
+      }
+    }
+
     return {
       showToast,
       showRootToast: parentOverlays?.showRootToast ?? showToast,
       showSheet,
+      runWithProgress,
     };
   }, [parentOverlays]);
 
@@ -85,7 +112,7 @@ export function OverlayHost({
         {/* Never flattened: reparenting the screen would reset its native views. */}
         <View
           collapsable={false}
-          aria-hidden={sheet?.isOpen}
+          aria-hidden={progress !== null || sheet?.isOpen}
           style={styles.host}
         >
           {children}
@@ -111,6 +138,7 @@ export function OverlayHost({
             {sheet.content}
           </Sheet>
         )}
+        {progress && <ProgressDialog {...progress} />}
       </View>
     </OverlayContext>
   );

@@ -5,13 +5,7 @@ import {
   useEffect,
   useRef,
 } from 'react';
-import {
-  BackHandler,
-  Platform,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -22,6 +16,7 @@ import { RADIUS, SPACING } from '@app/theme/theme';
 import { useTheme } from '@app/theme/ThemeProvider';
 
 import { useContentMargin } from '../useContentMargin';
+import { useBackButton } from './useBackButton';
 
 const ANIMATION_CONFIG = { duration: 240 };
 const TOP_GAP = 24;
@@ -55,19 +50,7 @@ export function Sheet({
     }
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onDismiss();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isOpen, onDismiss]);
+  useBackButton(isOpen ? onDismiss : null);
 
   function handleClose(): void {
     onDismiss();

@@ -1,6 +1,3 @@
+export { RecoverFromBackupButton } from './components/RecoverFromBackupButton';
+export { RestoreBackupButton } from './components/RestoreBackupButton';
 export { BackupScreen } from './screens/BackupScreen';
-
-// Not implemented yet.
-export function RestoreBackupButton(): null {
-  return null;
-}

@@ -1,5 +1,7 @@
 import { loadAsync as loadFonts } from 'expo-font';
 
+import { rollBackQuarantine } from '@app/db/backup/quarantine';
+import { deleteStaleStagingDirectories } from '@app/db/backup/stagingDirectory';
 import {
   closeDataContext,
   type DataContext,
@@ -61,6 +63,7 @@ async function startStore(
 
 async function openStore(services: AppServices): Promise<StoreResult> {
   try {
+    await rollBackQuarantine(services.fileStorage);
     return await startStore(services, await openDataContext(services));
   } catch (error) {
     services.crashReporter.captureException(error);
@@ -70,11 +73,14 @@ async function openStore(services: AppServices): Promise<StoreResult> {
 
 /** Loads everything that the first frame needs. It never rejects. */
 export async function startApp(services: AppServices): Promise<StartupResult> {
+  const { captureException } = services.crashReporter;
+  // Independent of the database, which these files can keep from opening on a full disk.
+  deleteStaleStagingDirectories(services).catch(captureException);
   const cachedAppearance = await loadCachedAppearance(services);
   services.systemUi.setTheme(cachedAppearance.theme);
   const [storeResult] = await Promise.all([
     openStore(services),
-    loadFonts(FONT_SOURCES).catch(services.crashReporter.captureException),
+    loadFonts(FONT_SOURCES).catch(captureException),
   ]);
   return { ...storeResult, cachedAppearance };
 }

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { OverlayHost } from '@app/components/overlays/OverlayHost';
+import { RecoverFromBackupButton } from '@app/features/backup';
+
 import { ErrorScreen } from './ErrorScreen';
 
 type Props = { errorCode: string | undefined; onRetry(): void };
@@ -22,10 +25,17 @@ export function DatabaseErrorScreen({
   onRetry,
 }: Props): ReactElement {
   return (
-    <ErrorScreen
-      title="We couldn’t open your items"
-      message={getErrorMessage(errorCode)}
-      onRetry={onRetry}
-    />
+    <OverlayHost>
+      <ErrorScreen
+        title="We couldn’t open your items"
+        message={getErrorMessage(errorCode)}
+        onRetry={onRetry}
+      >
+        {/* A restore needs free storage too. */}
+        {errorCode !== 'storage_full' && (
+          <RecoverFromBackupButton onRestored={onRetry} />
+        )}
+      </ErrorScreen>
+    </OverlayHost>
   );
 }
