@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { recordEvent } from './tapCounter';
+
 // Each pass lets one round of queries resolve and renders the result, which can start more queries.
 const FLUSH_PASS_COUNT = 5;
 const FLUSH_PASS_MS = 40;
@@ -18,12 +20,21 @@ export function advanceTimers(milliseconds: number) {
 }
 
 export function fireAndFlush(element, eventName: string, ...eventArguments) {
+  recordEvent(eventName);
   fireEvent(element, eventName, ...eventArguments);
   return flushUpdates();
 }
 
 export function pressButton(name: string | RegExp) {
   return fireAndFlush(screen.getByRole('button', { name }), 'press');
+}
+
+export function longPressButton(name: string | RegExp) {
+  return fireAndFlush(screen.getByRole('button', { name }), 'longPress');
+}
+
+export function pressCheckbox(name: string | RegExp) {
+  return fireAndFlush(screen.getByRole('checkbox', { name }), 'press');
 }
 
 export function pressRadio(name: string | RegExp) {

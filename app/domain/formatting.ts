@@ -1,5 +1,8 @@
 import { format } from 'date-fns/format';
 
+const DAYS_PER_YEAR = 365;
+const DAYS_PER_MONTH = DAYS_PER_YEAR / 12;
+
 const countFormat = new Intl.NumberFormat('en-US');
 
 /** "1,893" */
@@ -19,6 +22,17 @@ export function pluralize(
 /** "today", "1 day ago", "412 days ago" */
 export function formatDaysAgo(dayCount: number): string {
   return dayCount === 0 ? 'today' : `${pluralize(dayCount, 'day')} ago`;
+}
+
+/** "today", "12 days ago", "8 months ago", "2 years ago". Rounds down. */
+export function formatTimeAgo(dayCount: number): string {
+  if (dayCount >= DAYS_PER_YEAR) {
+    return `${pluralize(Math.floor(dayCount / DAYS_PER_YEAR), 'year')} ago`;
+  }
+  if (dayCount >= DAYS_PER_MONTH) {
+    return `${pluralize(Math.floor(dayCount / DAYS_PER_MONTH), 'month')} ago`;
+  }
+  return formatDaysAgo(dayCount);
 }
 
 /** "Nov 2, 2021" */

@@ -1,11 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 
-import { IconButton } from '@app/components/IconButton';
+import { ErrorState } from '@app/components/ErrorState';
 import { ScreenHeader } from '@app/components/ScreenHeader';
+import { DEFAULT_ITEM_ORDER } from '@app/domain/itemList';
+import { sumStatusCounts } from '@app/domain/status';
 import { useSpace } from '@app/hooks/useSpaces';
 import type { SpacesScreenProps } from '@app/navigation/routeTypes';
-import { useServices } from '@app/services/ServicesContext';
+
+import { ContainerChips } from '../components/ContainerChips';
+import { EmptySpaceState } from '../components/EmptySpaceState';
+import { ItemGrid } from '../components/ItemGrid';
+import { NoMatchesState } from '../components/NoMatchesState';
+import { SpaceActions } from '../components/SpaceActions';
+import { SpaceOverview } from '../components/SpaceOverview';
+import { StatusChips } from '../components/StatusChips';
+import { useItemList } from '../hooks/useItemList';
+import { useItemSelection } from '../hooks/useItemSelection';
+import { useSpaceFilter } from '../hooks/useSpaceFilter';
 
 export function SpaceDetailScreen({
   navigation,
@@ -14,7 +26,12 @@ export function SpaceDetailScreen({
   const { spaceId } = route.params;
   const space = useSpace(spaceId);
   const isFocused = useIsFocused();
-  const { dialogPresenter } = useServices();
+  const { filter, containerNames, setFilter, clearFilter } =
+    useSpaceFilter(spaceId);
+  const selection = useItemSelection();
+  const query = useItemList(filter, DEFAULT_ITEM_ORDER, selection.isSelecting);
+  const { list } = query;
+  const hasItems = list !== undefined && sumStatusCounts(list.statusCounts) > 0;
 
   // Leaves once the editor that deleted the space has closed.
   useEffect(() => {
@@ -23,24 +40,69 @@ export function SpaceDetailScreen({
     }
   }, [space, isFocused, navigation]);
 
-  function openMenu(): void {
-    dialogPresenter.showMenu({
-      actions: [
-        {
-          label: 'Edit space',
-          onSelect: () => navigation.navigate('SpaceEditor', { spaceId }),
-        },
-      ],
-    });
+  function renderContent(): ReactElement | null {
+    if (query.isError) {
+      return (
+        <ErrorState
+          title="We couldn’t load this space"
+          onRetry={query.refetch}
+        />
+      );
+    }
+    if (!space || !list) {
+      return null;
+    }
+    return (
+      <ItemGrid
+        query={query}
+        selection={selection}
+        header={
+          <>
+            <SpaceOverview
+              space={space}
+              onOpenReview={() => navigation.navigate('Review', { spaceId })}
+            />
+            {hasItems && (
+              <StatusChips
+                selectedStatus={filter.status}
+                counts={list.statusCounts}
+                onChange={status => setFilter({ ...filter, status })}
+              />
+            )}
+            <ContainerChips
+              containerNames={containerNames}
+              selectedName={filter.containerName}
+              onChange={containerName =>
+                setFilter({ ...filter, containerName })
+              }
+            />
+          </>
+        }
+        emptyState={
+          hasItems ? (
+            <NoMatchesState onClearFilter={clearFilter} />
+          ) : (
+            <EmptySpaceState spaceId={spaceId} />
+          )
+        }
+      />
+    );
   }
 
   return (
-    <ScreenHeader
-      title={space?.name ?? ''}
-      isTitleHidden
-      right={
-        <IconButton label="More" icon="dots-horizontal" onPress={openMenu} />
-      }
-    />
+    <>
+      <ScreenHeader
+        title={space?.name ?? ''}
+        isTitleHidden
+        right={
+          <SpaceActions
+            spaceId={spaceId}
+            hasItems={hasItems}
+            onStartSelection={() => selection.selectItems([])}
+          />
+        }
+      />
+      {renderContent()}
+    </>
   );
 }

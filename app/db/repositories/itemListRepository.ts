@@ -1,0 +1,171 @@
+import { type ItemFilter, parseSearchTerms } from '@app/domain/itemFilter';
+import {
+  ITEM_SUMMARY_FIELDS,
+  type ItemList,
+  type ItemListRequest,
+  type ItemPageRequest,
+  type ItemSort,
+  type ItemSummary,
+} from '@app/domain/itemList';
+import {
+  createEmptyStatusCounts,
+  ITEM_STATUSES,
+  type ItemStatus,
+  type StatusCounts,
+  sumStatusCounts,
+} from '@app/domain/status';
+import type { SqlDatabase, SqlStatement } from '@app/services/SqlDatabase';
+
+import { joinColumns, queryColumn, queryNumber, queryRows, sql } from '../sql';
+import { buildSpaceCondition } from './itemRepository';
+
+const SUMMARY_COLUMNS = joinColumns(ITEM_SUMMARY_FIELDS);
+
+const SORTS: Record<ItemSort, { index: SqlStatement; terms: SqlStatement }> = {
+  newest: {
+    index: sql`items_by_creation`,
+    terms: sql`createdAt DESC, id DESC`,
+  },
+  name: { index: sql`items_by_name`, terms: sql`nameKey, id` },
+  // NULL is the smallest value, so missing dates come last.
+  purchase_date: {
+    index: sql`items_by_purchase_date`,
+    terms: sql`purchaseDate DESC, id DESC`,
+  },
+  longest_unused: {
+    index: sql`items_by_last_use`,
+    terms: sql`unusedSince, id`,
+  },
+};
+
+function buildFilterCondition(filter: ItemFilter): SqlStatement {
+  // Unlike LIKE, instr has no wildcards to escape.
+  const conditions = parseSearchTerms(filter.searchText).map(
+    term => sql`instr(searchKey, ${term}) > 0`,
+  );
+  if (filter.status !== null) {
+    conditions.push(sql`status = ${filter.status}`);
+  }
+  if (filter.containerName !== null) {
+    // The second term qualifies the partial index items_by_container.
+    conditions.push(
+      sql`containerName = ${filter.containerName} AND containerName <> ''`,
+    );
+  }
+  return conditions.reduce(
+    (left, right) => sql`${left} AND ${right}`,
+    buildSpaceCondition(filter.spaceId),
+  );
+}
+
+/**
+ * A sort index covers `status` and `spaceId`, so scanning it stops at the LIMIT.
+ * Other filters would cost it a table lookup per entry, so they match first and then sort.
+ */
+function buildIndexClause(filter: ItemFilter, sort: ItemSort): SqlStatement {
+  if (filter.containerName !== null) {
+    return sql`INDEXED BY items_by_container`;
+  }
+  if (parseSearchTerms(filter.searchText).length > 0) {
+    return sql`NOT INDEXED`;
+  }
+  return sql`INDEXED BY ${SORTS[sort].index}`;
+}
+
+function listSortedItems(
+  database: SqlDatabase,
+  filter: ItemFilter,
+  sort: ItemSort,
+  rowLimit: number,
+): Promise<ItemSummary[]> {
+  return queryRows(
+    database,
+    sql`SELECT ${SUMMARY_COLUMNS} FROM items ${buildIndexClause(filter, sort)}
+      WHERE ${buildFilterCondition(filter)}
+      ORDER BY ${SORTS[sort].terms} LIMIT ${rowLimit}`,
+  );
+}
+
+export async function listItemsPage(
+  database: SqlDatabase,
+  { filter, order, rowLimit }: ItemPageRequest,
+): Promise<ItemSummary[]> {
+  if (!order.isGroupedByStatus || filter.status !== null) {
+    return listSortedItems(database, filter, order.sort, rowLimit);
+  }
+  // One query per group, because ordering by status first would sort every match.
+  let items: ItemSummary[] = [];
+  for (const status of ITEM_STATUSES) {
+    if (items.length < rowLimit) {
+      items = items.concat(
+        await listSortedItems(
+          database,
+          { ...filter, status },
+          order.sort,
+          rowLimit - items.length,
+        ),
+      );
+    }
+  }
+  return items;
+}
+
+export async function countItemsByStatus(
+  database: SqlDatabase,
+  filter: ItemFilter,
+): Promise<StatusCounts> {
+  const rows = await queryRows<{ status: ItemStatus; itemCount: number }>(
+    database,
+    // Grouping in index order avoids a sort.
+    sql`SELECT status, count(*) AS itemCount FROM items
+      WHERE ${buildFilterCondition(filter)} GROUP BY spaceId, status`,
+  );
+  const statusCounts = createEmptyStatusCounts();
+  for (const { status, itemCount } of rows) {
+    statusCounts[status] += itemCount;
+  }
+  return statusCounts;
+}
+
+export function listMatchingItemIds(
+  database: SqlDatabase,
+  filter: ItemFilter,
+): Promise<string[]> {
+  return queryColumn(
+    database,
+    sql`SELECT id FROM items WHERE ${buildFilterCondition(filter)}`,
+  );
+}
+
+async function hasItems(
+  database: SqlDatabase,
+  condition: SqlStatement,
+): Promise<boolean> {
+  const query = sql`SELECT EXISTS (SELECT 1 FROM items WHERE ${condition}) AS hasItems`;
+  return (await queryNumber(database, query)) === 1;
+}
+
+/** Reads everything that a list shows as one result, so its parts never disagree on screen. */
+export async function getItemList(
+  database: SqlDatabase,
+  request: ItemListRequest,
+): Promise<ItemList> {
+  const { filter, order, hasMatchingIds } = request;
+  const statusCounts = await countItemsByStatus(database, {
+    ...filter,
+    status: null,
+  });
+  const matchCount = filter.status
+    ? statusCounts[filter.status]
+    : sumStatusCounts(statusCounts);
+  return {
+    items: matchCount > 0 ? await listItemsPage(database, request) : [],
+    order,
+    matchCount,
+    hasAnyItem: matchCount > 0 || (await hasItems(database, sql`TRUE`)),
+    statusCounts,
+    matchingIds: hasMatchingIds
+      ? await listMatchingItemIds(database, filter)
+      : [],
+  };
+}

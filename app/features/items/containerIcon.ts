@@ -1,0 +1,3 @@
+import type { IconName } from '@app/components/Icon';
+
+export const CONTAINER_ICON: IconName = 'package-variant-closed';
