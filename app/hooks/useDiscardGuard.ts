@@ -19,6 +19,7 @@ const DEFAULT_CONFIRMATION: ConfirmationOptions = {
 export function useDiscardGuard(
   hasUnsavedChanges: boolean,
   confirmation: ConfirmationOptions = DEFAULT_CONFIRMATION,
+  onDiscard?: () => Promise<unknown>,
 ): () => void {
   const navigation = useNavigation();
   const { dialogPresenter } = useServices();
@@ -26,6 +27,7 @@ export function useDiscardGuard(
 
   usePreventRemove(hasUnsavedChanges && !isClosing, async ({ data }) => {
     if (await dialogPresenter.requestConfirmation(confirmation)) {
+      await onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@app/components/Icon';
+import { TabBarVisibilityProvider } from '@app/components/TabBarVisibility';
 import type { Space } from '@app/domain/space';
 import { renderWithAdSlot } from '@app/features/ads';
 import { useDraftRestore } from '@app/features/item-editor';
@@ -26,6 +27,7 @@ import { FONT_FAMILIES, TEXT_STYLES } from '@app/theme/typography';
 import type { SpacesStackParams, TabParams } from './routeTypes';
 import { SettingsNavigator } from './SettingsNavigator';
 import { SpacesNavigator } from './SpacesNavigator';
+import { TabBar } from './TabBar';
 
 const MAX_BADGE_COUNT = 99;
 
@@ -92,6 +94,10 @@ export function TabNavigator(): ReactElement {
 
   return (
     <Tab.Navigator
+      layout={({ children }) => (
+        <TabBarVisibilityProvider>{children}</TabBarVisibilityProvider>
+      )}
+      tabBar={props => <TabBar {...props} />}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: TABS[route.name].label,
