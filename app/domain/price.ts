@@ -14,17 +14,20 @@ const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
   ',': /^(\d*|[1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
 };
 
-function parseWithSeparator(
+/** Returns null unless `text` is a valid price with `separator` as its decimal separator. */
+export function parsePriceWithSeparator(
   text: string,
   separator: DecimalSeparator,
 ): number | null {
-  const match = NUMBER_PATTERNS[separator].exec(text);
+  const numberText = text.trim().replace(/[\s'’](?=\d{3}(\D|$))/g, '');
+  const match = NUMBER_PATTERNS[separator].exec(numberText);
   if (!match || !/\d/.test(text)) {
     return null;
   }
   const [, integerPart = '', fractionPart = ''] = match;
   const amount = Number(`0${integerPart.replace(/\D/g, '')}.${fractionPart}`);
-  return Math.round(amount * PRICE_SCALE);
+  const price = Math.round(amount * PRICE_SCALE);
+  return price > MAX_UNIT_PRICE ? null : price;
 }
 
 /**
@@ -35,9 +38,8 @@ export function parsePrice(
   text: string,
   preferredSeparator?: DecimalSeparator,
 ): PriceParseResult {
-  const numberText = text.trim().replace(/[\s'’](?=\d{3}(\D|$))/g, '');
-  const pointPrice = parseWithSeparator(numberText, '.');
-  const commaPrice = parseWithSeparator(numberText, ',');
+  const pointPrice = parsePriceWithSeparator(text, '.');
+  const commaPrice = parsePriceWithSeparator(text, ',');
   const isAmbiguous =
     pointPrice !== null && commaPrice !== null && pointPrice !== commaPrice;
   if (isAmbiguous && !preferredSeparator) {
@@ -47,9 +49,7 @@ export function parsePrice(
     preferredSeparator === ','
       ? (commaPrice ?? pointPrice)
       : (pointPrice ?? commaPrice);
-  return price === null || price > MAX_UNIT_PRICE
-    ? { error: 'invalid' }
-    : { price };
+  return price === null ? { error: 'invalid' } : { price };
 }
 
 /** Formats `price` for `parsePrice`. It avoids three decimals, which are ambiguous. */
