@@ -1,8 +1,2 @@
-// Not implemented yet: these exports reserve the routes.
-export function SpreadsheetImportScreen(): null {
-  return null;
-}
-
-export function SpreadsheetSection(): null {
-  return null;
-}
+export { SpreadsheetSection } from './components/SpreadsheetSection';
+export { SpreadsheetImportScreen } from './screens/SpreadsheetImportScreen';
