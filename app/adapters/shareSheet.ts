@@ -1,0 +1,9 @@
+import Share from 'react-native-share';
+
+import type { ShareSheet } from '@app/services/fileTransferServices';
+
+export const shareSheet: ShareSheet = {
+  async shareText(text) {
+    await Share.open({ message: text, failOnCancel: false });
+  },
+};

@@ -1,0 +1,13 @@
+import 'react-native-get-random-values';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { createNativeServices } from '@app/adapters/createNativeServices';
+import { App } from '@app/App';
+
+import { DummyAdBanner } from './stand-ins/DummyAdBanner';
+
+const services = { ...createNativeServices(), AdBanner: DummyAdBanner };
+
+registerRootComponent(() => createElement(App, { services }));
