@@ -5,10 +5,16 @@ const photoContext = require.context('../datasets/photos', false, /\.jpg$/);
 
 const photoRequests = new Map<string, Promise<Uint8Array>>();
 
+export const SAMPLE_PHOTO_NAMES = photoContext
+  .keys()
+  .map(key => key.slice('./'.length, -'.jpg'.length));
+
+export function getSamplePhotoUri(photoName: string): string {
+  return Asset.fromModule(photoContext(`./${photoName}.jpg`)).uri;
+}
+
 async function fetchSamplePhoto(photoName: string): Promise<Uint8Array> {
-  const response = await fetch(
-    Asset.fromModule(photoContext(`./${photoName}.jpg`)).uri,
-  );
+  const response = await fetch(getSamplePhotoUri(photoName));
   return new Uint8Array(await response.arrayBuffer());
 }
 

@@ -1,6 +1,2 @@
 export { UnnamedPhotosNotice } from './components/UnnamedPhotosNotice';
-
-// Not implemented yet: this export reserves the route.
-export function QuickAddScreen(): null {
-  return null;
-}
+export { QuickAddScreen } from './screens/QuickAddScreen';

@@ -1,0 +1,132 @@
+import pLimit from 'p-limit';
+import { type Dispatch, type ReactElement, useRef, useState } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { BatchAction, PhotoBatch } from '@app/domain/photoBatch';
+import type { CameraHandle } from '@app/services/photoServices';
+import { useServices } from '@app/services/ServicesContext';
+import { useTheme } from '@app/theme/ThemeProvider';
+
+import { useCameraStatus } from '../hooks/useCameraStatus';
+import type { LibraryPicker } from '../hooks/useLibraryPicker';
+import type { PhotoImports } from '../hooks/usePhotoImports';
+import { CameraHint } from './CameraHint';
+import { CameraNotice } from './CameraNotice';
+import { ImportStatus } from './ImportStatus';
+import { RoundButton } from './RoundButton';
+import { ShutterButton } from './ShutterButton';
+import { ThumbnailStrip } from './ThumbnailStrip';
+import { Viewfinder } from './Viewfinder';
+
+type Props = {
+  batch: PhotoBatch;
+  imports: PhotoImports;
+  library: LibraryPicker;
+  dispatch: Dispatch<BatchAction>;
+};
+
+export function CameraStep({
+  batch,
+  imports,
+  library,
+  dispatch,
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { hapticFeedback } = useServices();
+  const camera = useCameraStatus();
+  const cameraRef = useRef<CameraHandle>(null);
+  const [enqueueCameraTask] = useState(() => pLimit(1));
+
+  function takePhoto(): void {
+    const cameraHandle = cameraRef.current;
+    if (cameraHandle) {
+      hapticFeedback.playImpact();
+      imports.addPhoto(enqueueCameraTask(() => cameraHandle.capturePhoto()));
+    }
+  }
+
+  // Leaving unmounts the camera, which would abort the pending captures.
+  function leaveStep(action: BatchAction): Promise<void> {
+    return enqueueCameraTask(() => dispatch(action));
+  }
+
+  return (
+    <View
+      style={[
+        styles.step,
+        { backgroundColor: colors.background, paddingBottom: insets.bottom },
+      ]}
+    >
+      <StatusBar barStyle="light-content" />
+      <View style={[styles.frame, { backgroundColor: colors.sheet }]}>
+        {(camera.status === 'starting' || camera.status === 'ready') && (
+          <Viewfinder
+            ref={cameraRef}
+            onReady={camera.handleReady}
+            onError={camera.handleError}
+          />
+        )}
+        {camera.status === 'denied' && (
+          <CameraNotice
+            title="Camera access is off"
+            message="Allow it in Settings, or use photos you already have."
+            action={{ label: 'Open Settings', onPress: camera.openSettings }}
+            library={library}
+          />
+        )}
+        {camera.status === 'failed' && (
+          <CameraNotice
+            title="The camera won’t start"
+            message="You can still use photos you already have."
+            action={{ label: 'Try again', onPress: camera.restartCamera }}
+            library={library}
+          />
+        )}
+        <ImportStatus photos={batch.photos} imports={imports} />
+      </View>
+      {batch.photos.length > 0 ? (
+        <ThumbnailStrip
+          batch={batch}
+          onSelect={id => leaveStep({ type: 'selected', id })}
+        />
+      ) : (
+        <CameraHint />
+      )}
+      <View style={styles.controls}>
+        <RoundButton
+          label="Choose photos"
+          icon="image-multiple-outline"
+          isBusy={library.isPicking}
+          onPress={library.openLibrary}
+        />
+        <ShutterButton
+          isDisabled={camera.status !== 'ready'}
+          onPress={takePhoto}
+        />
+        <RoundButton
+          label="Name photos"
+          icon="arrow-right"
+          isPrimary
+          isDisabled={batch.photos.length === 0}
+          onPress={() => leaveStep({ type: 'naming_started' })}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flex: 1, gap: 12 },
+  frame: { flex: 1, overflow: 'hidden' },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    justifyContent: 'space-around',
+    width: '100%',
+    maxWidth: 440,
+    paddingBottom: 16,
+  },
+});

@@ -1,0 +1,60 @@
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { useContentMargin } from '@app/components/useContentMargin';
+import type { BatchPhoto, PhotoBatch } from '@app/domain/photoBatch';
+
+import { Thumbnail, THUMBNAIL_SIZE } from './Thumbnail';
+
+const PRECEDING_THUMBNAIL_COUNT = 2;
+
+type Props = { batch: PhotoBatch; onSelect(photoId: string): void };
+
+/** Keeps the selected photo in view, or the newest if none is selected. */
+export function ThumbnailStrip({ batch, onSelect }: Props): ReactElement {
+  const { photos, selectedId } = batch;
+  const listRef = useRef<FlatList<BatchPhoto>>(null);
+  const margin = useContentMargin();
+  const targetIndex =
+    selectedId === null
+      ? photos.length - 1
+      : photos.findIndex(photo => photo.id === selectedId);
+
+  const scrollToTarget = useCallback(() => {
+    const firstIndex = Math.max(0, targetIndex - PRECEDING_THUMBNAIL_COUNT);
+    listRef.current?.scrollToOffset({ offset: firstIndex * THUMBNAIL_SIZE });
+  }, [targetIndex]);
+  useEffect(scrollToTarget, [scrollToTarget]);
+
+  return (
+    <View role="radiogroup" aria-label="Photos" style={styles.strip}>
+      <FlatList
+        ref={listRef}
+        horizontal
+        data={photos}
+        renderItem={({ item: photo, index }) => (
+          <Thumbnail
+            photo={photo}
+            index={index}
+            isSelected={photo.id === selectedId}
+            onPress={() => onSelect(photo.id)}
+          />
+        )}
+        getItemLayout={(_photos, index) => ({
+          index,
+          length: THUMBNAIL_SIZE,
+          offset: index * THUMBNAIL_SIZE,
+        })}
+        windowSize={3}
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={scrollToTarget}
+        contentContainerStyle={{ paddingHorizontal: margin - 2 }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { height: THUMBNAIL_SIZE },
+});
