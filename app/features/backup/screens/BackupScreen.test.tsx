@@ -1,0 +1,359 @@
+import { screen } from '@testing-library/react-native';
+
+import { loadDataset } from '@app/db/repositories/datasetRepository';
+import { createPhotoPath } from '@app/domain/photoPath';
+import { DEFAULT_SETTINGS } from '@app/domain/settings';
+import {
+  buildBackupFile,
+  buildZipFile,
+  listCachedFiles,
+  stubPickedFile,
+  TEAPOT,
+} from '@test/backupFiles';
+import { buildItem, getTimestampDaysAgo, KITCHEN } from '@test/factories';
+import { renderApp } from '@test/renderApp';
+import { failNextCommit } from '@test/testContext';
+import { advanceTimers, openTab, pressButton } from '@test/userActions';
+
+const COAT = buildItem({ photoPath: createPhotoPath() });
+const ITEMS = [COAT, buildItem({ name: 'Scarf' })];
+
+async function openBackupScreen() {
+  await openTab('Settings');
+  await pressButton(/^Backup & Restore/);
+}
+
+async function renderBackupScreen(settings = {}) {
+  const app = await renderApp({ items: ITEMS, settings });
+  await openBackupScreen();
+  return app;
+}
+
+function pickBackup(services, bytes = buildBackupFile()) {
+  stubPickedFile(services, bytes);
+  return pressButton(/^Restore (from )?a backup$/);
+}
+
+async function completeRestore(services, bytes?: Uint8Array) {
+  await pickBackup(services, bytes);
+  await pressButton('Replace everything');
+  await pressButton('Done');
+}
+
+describe('backing up', () => {
+  it('says how many items a backup would hold', async () => {
+    await renderBackupScreen();
+
+    expect(screen.getByText(/^One file with all 2 items/)).toBeOnTheScreen();
+  });
+
+  it('shows when the last backup was made', async () => {
+    await renderBackupScreen({ lastBackupAt: getTimestampDaysAgo(3) });
+
+    expect(screen.getByText('Last backup 3 days ago')).toBeOnTheScreen();
+  });
+
+  it('offers a dated ZIP file in the save dialog', async () => {
+    const { services } = await renderBackupScreen();
+
+    await pressButton('Back up now');
+
+    expect(services.documentPicker.saveDocument).toHaveBeenCalledWith(
+      expect.stringMatching(/\/Tuckaway-backup-2026-06-15\.zip$/),
+      'application/zip',
+    );
+  });
+
+  it('confirms a saved backup', async () => {
+    await renderBackupScreen();
+
+    await pressButton('Back up now');
+
+    expect(screen.getByText('Backup saved.')).toBeOnTheScreen();
+    expect(screen.getByText('Last backup today')).toBeOnTheScreen();
+  });
+
+  it('does not count a cancelled save as a backup', async () => {
+    const { services } = await renderBackupScreen();
+    services.documentPicker.saveDocument.mockResolvedValue('cancelled');
+
+    await pressButton('Back up now');
+
+    expect(screen.queryByText('Backup saved.')).toBeNull();
+    expect(screen.getByText('No backup yet')).toBeOnTheScreen();
+  });
+
+  it('shows progress in front of the blocked screen', async () => {
+    const { services } = await renderBackupScreen();
+    jest
+      .spyOn(services.zipArchiver, 'createArchive')
+      .mockReturnValue(new Promise(jest.fn()));
+
+    await pressButton('Back up now');
+
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({
+      now: 50,
+    });
+    expect(screen.queryByRole('button')).toBeNull();
+  });
+
+  it('says how many photos it could not find', async () => {
+    const { services } = await renderBackupScreen();
+    await services.fileStorage.deletePath(`/documents/${COAT.photoPath}`);
+
+    await pressButton('Back up now');
+
+    expect(
+      screen.getByText(/^Backup saved, without 1 photo/),
+    ).toBeOnTheScreen();
+  });
+
+  it('says how much storage is missing', async () => {
+    const { services } = await renderBackupScreen();
+    services.fileStorage.getDirectoryByteCount = async () => 900_000_000;
+    services.fileStorage.getFreeByteCount = async () => 550_000_000;
+
+    await pressButton('Back up now');
+
+    expect(
+      screen.getByText('Free up at least 1.3 GB, then try again.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('refuses a home that a restore would find too large', async () => {
+    const { database } = await renderBackupScreen();
+    const { queryRows } = database;
+    database.queryRows = async (sql, params) =>
+      sql.endsWith('FROM items ORDER BY rowid')
+        ? Array(100_001).fill(COAT)
+        : queryRows(sql, params);
+
+    await pressButton('Back up now');
+
+    expect(
+      screen.getByText(/^A backup holds up to 100,000 items/),
+    ).toBeOnTheScreen();
+  });
+
+  it('explains a failed save', async () => {
+    const { services } = await renderBackupScreen();
+    services.documentPicker.saveDocument.mockRejectedValue(new Error('EIO'));
+
+    await pressButton('Back up now');
+
+    expect(screen.getByText('We couldn’t make a backup')).toBeOnTheScreen();
+  });
+});
+
+describe('restoring', () => {
+  it('shows what the file holds and what it replaces', async () => {
+    const { services } = await renderBackupScreen();
+
+    await pickBackup(services);
+
+    expect(screen.getByText('It was made on Jun 12, 2026.')).toBeOnTheScreen();
+    expect(screen.getByText('1 space, 1 item and 1 photo')).toBeOnTheScreen();
+    expect(screen.getByText('1 space, 2 items and 1 photo')).toBeOnTheScreen();
+  });
+
+  it('changes nothing if the user cancels', async () => {
+    const { services, database } = await renderBackupScreen();
+    await pickBackup(services);
+
+    await pressButton('Cancel');
+
+    expect((await loadDataset(database)).items).toEqual(ITEMS);
+  });
+
+  it.each(['Cancel', 'Replace everything'])(
+    'leaves no temporary file after %s',
+    async buttonName => {
+      const { services } = await renderBackupScreen();
+      await pickBackup(services);
+
+      await pressButton(buttonName);
+
+      expect(listCachedFiles(services)).toEqual([]);
+    },
+  );
+
+  it('returns to the Spaces grid from a space that no longer exists', async () => {
+    const { services } = await renderApp({ items: ITEMS });
+    await pressButton(/^Closet,/);
+    await openBackupScreen();
+
+    await completeRestore(services);
+
+    expect(
+      screen.getByRole('button', { name: /^Kitchen, 1 item/ }),
+    ).toBeOnTheScreen();
+    expect(
+      screen.queryByText('Closet', { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
+  it('applies the restored theme', async () => {
+    const { services } = await renderBackupScreen();
+    const settings = { ...DEFAULT_SETTINGS, theme: 'dark' };
+
+    await completeRestore(services, buildBackupFile({ settings }));
+
+    expect(services.systemUi.setTheme).toHaveBeenLastCalledWith('dark');
+  });
+
+  it('schedules the restored reminders on a phone that was never asked for permission', async () => {
+    const { services } = await renderBackupScreen();
+    const scheduleDaily = jest.spyOn(
+      services.reminderScheduler,
+      'scheduleDaily',
+    );
+    const bytes = buildBackupFile({
+      settings: { ...DEFAULT_SETTINGS, remindersEnabled: true },
+      items: [{ ...TEAPOT, createdAt: getTimestampDaysAgo(200) }],
+    });
+
+    await completeRestore(services, bytes);
+    await advanceTimers(2000);
+
+    expect(scheduleDaily).toHaveBeenLastCalledWith(
+      '20:00',
+      '1 items are waiting for a decision.',
+    );
+  });
+
+  it('dates the last backup from the restored file', async () => {
+    const { services } = await renderBackupScreen();
+    await completeRestore(services);
+
+    await openBackupScreen();
+
+    expect(screen.getByText('Last backup 3 days ago')).toBeOnTheScreen();
+  });
+
+  it('says before and after how many photos are missing', async () => {
+    const { services } = await renderBackupScreen();
+    const kettle = buildItem({
+      spaceId: KITCHEN.id,
+      photoPath: createPhotoPath(),
+    });
+    await pickBackup(services, buildBackupFile({ items: [TEAPOT, kettle] }));
+    expect(screen.getByText('1 photo is missing')).toBeOnTheScreen();
+
+    await pressButton('Replace everything');
+
+    expect(
+      screen.getByText(/1 photo was missing from the backup\.$/),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the result after the empty Spaces screen is replaced', async () => {
+    const { services } = await renderApp();
+    await pickBackup(services);
+
+    await pressButton('Restore');
+
+    expect(
+      screen.getByText('1 space, 1 item and 1 photo are on this phone now.'),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('refusing a restore', () => {
+  it.each([
+    [
+      'a truncated file',
+      () => buildBackupFile().slice(0, -40),
+      'We can’t open this file',
+    ],
+    ['an empty file', () => new Uint8Array(), 'We can’t open this file'],
+    [
+      'another app’s ZIP',
+      () => buildZipFile({ 'notes.txt': 'notes' }),
+      'This isn’t a Tuckaway backup',
+    ],
+    [
+      'a newer format',
+      () => buildBackupFile({ version: 2 }),
+      'Update Tuckaway first',
+    ],
+    [
+      'a photo path that leaves the photo directory',
+      () =>
+        buildBackupFile({
+          items: [{ ...TEAPOT, photoPath: 'photos/../tuckaway.db' }],
+        }),
+      'This backup isn’t safe to restore',
+    ],
+    [
+      'more than 100,000 items',
+      () => buildBackupFile({ items: Array(100_001).fill({}) }),
+      'This backup has too many items',
+    ],
+    [
+      'inconsistent records',
+      () => buildBackupFile({ spaces: [] }),
+      'This backup is damaged',
+    ],
+  ])('explains %s', async (_description, buildFile, expectedTitle) => {
+    const { services } = await renderApp();
+
+    await pickBackup(services, buildFile());
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('explains a document that is too large to parse', async () => {
+    const { services } = await renderApp();
+    services.zipArchiver.listEntries = async () => [
+      { path: 'backup.json', uncompressedByteCount: 250_000_001 },
+    ];
+
+    await pickBackup(services);
+
+    expect(
+      screen.getByText(/^Tuckaway can restore up to 250 MB/),
+    ).toBeOnTheScreen();
+  });
+
+  it('explains a backup that does not fit in free storage', async () => {
+    const { services } = await renderApp();
+    services.fileStorage.getFreeByteCount = async () => 100;
+
+    await pickBackup(services);
+
+    expect(screen.getByText(/^Free up at least 1 MB/)).toBeOnTheScreen();
+  });
+
+  it('explains a disk that fills up during the commit', async () => {
+    const { services, database } = await renderApp();
+    await pickBackup(services);
+    failNextCommit(database);
+
+    await pressButton('Restore');
+
+    expect(
+      screen.getByText(
+        'Free up some room, then try again. Nothing on this phone was changed.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('explains a failure of the file picker', async () => {
+    const { services } = await renderApp();
+    services.documentPicker.pickDocument.mockRejectedValue(new Error('EIO'));
+
+    await pressButton('Restore a backup');
+
+    expect(
+      screen.getByText('We couldn’t restore this backup'),
+    ).toBeOnTheScreen();
+  });
+
+  it('deletes its copy of a refused file', async () => {
+    const { services } = await renderApp();
+
+    await pickBackup(services, buildBackupFile({ version: 2 }));
+
+    expect(listCachedFiles(services)).toEqual([]);
+  });
+});
