@@ -17,11 +17,12 @@ type Platform = (typeof PLATFORMS)[number];
 
 type ExportMetadata = { fileMetadata: Record<Platform, { bundle: string }> };
 
-/** Throws on a nonzero exit code; the error holds the output. */
+/** Throws on a nonzero exit code; the error holds stdout. */
 function runScript(scriptPath: string, args: string[]): void {
   execFileSync(process.execPath, [scriptPath, ...args], {
     cwd: PROJECT_ROOT,
     encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
 }
 

@@ -13,6 +13,8 @@ const mockSendEnvelope = jest.fn();
 
 // The real SDK builds each event. Its transport, and the integration that calls Metro, are replaced.
 jest.mock('@sentry/react-native', () => {
+  // The SDK starts an interval on import, which a real timer would keep alive.
+  jest.useFakeTimers({ advanceTimers: true });
   const sentry = jest.requireActual('@sentry/react-native');
   return {
     ...sentry,
