@@ -8,6 +8,9 @@ import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+// Each word can become a SQL condition, and SQLite limits the depth of an expression.
+const MAX_SEARCH_LENGTH = 200;
+
 type Props = {
   /** The accessible name and the placeholder. */
   label: string;
@@ -30,6 +33,7 @@ export function SearchField({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxLength={MAX_SEARCH_LENGTH}
         value={value}
         onChangeText={onChangeText}
         style={styles.input}

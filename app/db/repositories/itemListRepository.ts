@@ -1,8 +1,6 @@
 import { type ItemFilter, parseSearchTerms } from '@app/domain/itemFilter';
 import {
   ITEM_SUMMARY_FIELDS,
-  type ItemList,
-  type ItemListRequest,
   type ItemPageRequest,
   type ItemSort,
   type ItemSummary,
@@ -10,16 +8,28 @@ import {
 import {
   createEmptyStatusCounts,
   ITEM_STATUSES,
-  type ItemStatus,
   type StatusCounts,
-  sumStatusCounts,
 } from '@app/domain/status';
 import type { SqlDatabase, SqlStatement } from '@app/services/SqlDatabase';
 
-import { joinColumns, queryColumn, queryNumber, queryRows, sql } from '../sql';
-import { buildSpaceCondition } from './itemRepository';
+import {
+  joinColumns,
+  queryColumn,
+  queryFirstRow,
+  queryNumber,
+  queryRows,
+  sql,
+} from '../sql';
+import { buildIdCondition, buildSpaceCondition } from './itemRepository';
 
 const SUMMARY_COLUMNS = joinColumns(ITEM_SUMMARY_FIELDS);
+
+// Unlike GROUP BY, these aggregates need no sort.
+const STATUS_COUNT_COLUMNS = joinColumns(
+  ITEM_STATUSES.map(
+    status => `count(*) FILTER (WHERE status = '${status}') AS ${status}`,
+  ),
+);
 
 const SORTS: Record<ItemSort, { index: SqlStatement; terms: SqlStatement }> = {
   newest: {
@@ -114,17 +124,11 @@ export async function countItemsByStatus(
   database: SqlDatabase,
   filter: ItemFilter,
 ): Promise<StatusCounts> {
-  const rows = await queryRows<{ status: ItemStatus; itemCount: number }>(
+  const statusCounts = await queryFirstRow<StatusCounts>(
     database,
-    // Grouping in index order avoids a sort.
-    sql`SELECT status, count(*) AS itemCount FROM items
-      WHERE ${buildFilterCondition(filter)} GROUP BY spaceId, status`,
+    sql`SELECT ${STATUS_COUNT_COLUMNS} FROM items WHERE ${buildFilterCondition(filter)}`,
   );
-  const statusCounts = createEmptyStatusCounts();
-  for (const { status, itemCount } of rows) {
-    statusCounts[status] += itemCount;
-  }
-  return statusCounts;
+  return statusCounts ?? createEmptyStatusCounts();
 }
 
 export function listMatchingItemIds(
@@ -137,35 +141,20 @@ export function listMatchingItemIds(
   );
 }
 
-async function hasItems(
+export async function hasItems(
   database: SqlDatabase,
-  condition: SqlStatement,
+  condition: SqlStatement = sql`TRUE`,
 ): Promise<boolean> {
   const query = sql`SELECT EXISTS (SELECT 1 FROM items WHERE ${condition}) AS hasItems`;
   return (await queryNumber(database, query)) === 1;
 }
 
-/** Reads everything that a list shows as one result, so its parts never disagree on screen. */
-export async function getItemList(
+export function hasItemsInContainers(
   database: SqlDatabase,
-  request: ItemListRequest,
-): Promise<ItemList> {
-  const { filter, order, hasMatchingIds } = request;
-  const statusCounts = await countItemsByStatus(database, {
-    ...filter,
-    status: null,
-  });
-  const matchCount = filter.status
-    ? statusCounts[filter.status]
-    : sumStatusCounts(statusCounts);
-  return {
-    items: matchCount > 0 ? await listItemsPage(database, request) : [],
-    order,
-    matchCount,
-    hasAnyItem: matchCount > 0 || (await hasItems(database, sql`TRUE`)),
-    statusCounts,
-    matchingIds: hasMatchingIds
-      ? await listMatchingItemIds(database, filter)
-      : [],
-  };
+  itemIds: string[],
+): Promise<boolean> {
+  return hasItems(
+    database,
+    sql`${buildIdCondition(itemIds)} AND containerName <> ''`,
+  );
 }

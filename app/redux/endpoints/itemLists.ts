@@ -1,13 +1,6 @@
-import {
-  countDueItems,
-  getDueCriteria,
-} from '@app/db/repositories/dueRepository';
-import {
-  countItemsByStatus,
-  getItemList,
-} from '@app/db/repositories/itemListRepository';
-import { EMPTY_ITEM_FILTER } from '@app/domain/itemFilter';
-import type { ItemListRequest } from '@app/domain/itemList';
+import { getItemList, getSpaceCounts } from '@app/db/reads/itemListReads';
+import { hasItemsInContainers } from '@app/db/repositories/itemListRepository';
+import { listItemsByIds } from '@app/db/repositories/itemRepository';
 
 import { api } from '../api';
 import { defineRead } from '../queryFunctions';
@@ -15,25 +8,30 @@ import { defineRead } from '../queryFunctions';
 const itemListsApi = api.injectEndpoints({
   endpoints: build => ({
     getItemList: build.query({
-      queryFn: defineRead(({ database }, request: ItemListRequest) =>
-        getItemList(database, request),
-      ),
+      queryFn: defineRead(getItemList),
       providesTags: ['Item'],
     }),
     getSpaceCounts: build.query({
-      queryFn: defineRead(async ({ database, clock }, spaceId: string) => ({
-        statusCounts: await countItemsByStatus(database, {
-          ...EMPTY_ITEM_FILTER,
-          spaceId,
-        }),
-        dueCount: await countDueItems(
-          database,
-          await getDueCriteria(database, clock.getNow(), spaceId),
-        ),
-      })),
+      queryFn: defineRead(getSpaceCounts),
       providesTags: ['Item', 'Settings', 'Today'],
+    }),
+    hasItemsInContainers: build.query({
+      queryFn: defineRead(({ database }, itemIds: string[]) =>
+        hasItemsInContainers(database, itemIds),
+      ),
+      providesTags: ['Item'],
+    }),
+    listItemsByIds: build.query({
+      queryFn: defineRead(({ database }, itemIds: string[]) =>
+        listItemsByIds(database, itemIds),
+      ),
     }),
   }),
 });
 
-export const { useGetItemListQuery, useGetSpaceCountsQuery } = itemListsApi;
+export const {
+  useGetItemListQuery,
+  useGetSpaceCountsQuery,
+  useHasItemsInContainersQuery,
+  useLazyListItemsByIdsQuery,
+} = itemListsApi;

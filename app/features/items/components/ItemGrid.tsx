@@ -5,7 +5,6 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { SPACING } from '@app/theme/theme';
 
 import type { ItemListQuery } from '../hooks/useItemList';
-import type { ItemSelection } from '../hooks/useItemSelection';
 import { ItemTile, TILE_PADDING } from './ItemTile';
 import { PagedList } from './PagedList';
 
@@ -13,17 +12,12 @@ const MAX_COLUMN_WIDTH = 150;
 
 type Props = {
   query: ItemListQuery;
-  selection: ItemSelection;
   header: ReactElement;
   emptyState: ReactElement;
 };
 
-export function ItemGrid({
-  query,
-  selection,
-  header,
-  emptyState,
-}: Props): ReactElement {
+export function ItemGrid({ query, header, emptyState }: Props): ReactElement {
+  const { list, selection } = query;
   const { width } = useSafeAreaFrame();
   const { fontScale } = useWindowDimensions();
   const columnCount = Math.ceil(
@@ -32,7 +26,7 @@ export function ItemGrid({
   return (
     <PagedList
       query={query}
-      data={query.list?.items}
+      data={list?.items}
       numColumns={columnCount}
       renderItem={({ item }) => (
         <ItemTile

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
 import { DropdownButton } from '@app/components/DropdownButton';
+import { SearchField } from '@app/components/SearchField';
 import { SpaceFilterButton } from '@app/components/SpaceFilterButton';
 import { pluralize } from '@app/domain/formatting';
 import type { ItemFilter } from '@app/domain/itemFilter';
@@ -11,7 +12,6 @@ import { useSpaces } from '@app/hooks/useSpaces';
 import { useServices } from '@app/services/ServicesContext';
 
 import { createOrderMenu, SORT_LABELS } from '../orderMenu';
-import { SearchField } from './SearchField';
 import { StatusChips } from './StatusChips';
 
 type Props = {
@@ -33,10 +33,13 @@ export function ItemListControls({
   const spaces = useSpaces();
   return (
     <View>
-      <SearchField
-        searchText={filter.searchText}
-        onChange={searchText => onChangeFilter({ ...filter, searchText })}
-      />
+      <View style={styles.search}>
+        <SearchField
+          label="Search names and memos"
+          value={filter.searchText}
+          onChangeText={searchText => onChangeFilter({ ...filter, searchText })}
+        />
+      </View>
       <StatusChips
         selectedStatus={filter.status}
         onChange={status => onChangeFilter({ ...filter, status })}
@@ -68,6 +71,7 @@ export function ItemListControls({
 }
 
 const styles = StyleSheet.create({
+  search: { paddingBottom: 6 },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -10,7 +10,6 @@ import { SPACING } from '@app/theme/theme';
 
 import { buildListEntries, type ListEntry } from '../buildListEntries';
 import type { ItemListQuery } from '../hooks/useItemList';
-import type { ItemSelection } from '../hooks/useItemSelection';
 import { ItemRow } from './ItemRow';
 import { PagedList } from './PagedList';
 
@@ -18,18 +17,16 @@ const MIN_WIDTH_FOR_BADGE = 360;
 
 type Props = {
   query: ItemListQuery;
-  selection: ItemSelection;
   header: ReactElement | null;
   emptyState: ReactElement;
 };
 
 export function ItemRowList({
   query,
-  selection,
   header,
   emptyState,
 }: Props): ReactElement {
-  const { list } = query;
+  const { list, selection } = query;
   const paddingHorizontal = useContentMargin();
   const { width } = useSafeAreaFrame();
   const { fontScale } = useWindowDimensions();

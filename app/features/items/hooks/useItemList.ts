@@ -1,15 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
 
 import type { ItemFilter } from '@app/domain/itemFilter';
 import type { ItemList, ItemOrder } from '@app/domain/itemList';
 import { useRowLimit } from '@app/hooks/useRowLimit';
 import { useGetItemListQuery } from '@app/redux/endpoints/itemLists';
 
+import { type ItemSelection, useItemSelection } from './useItemSelection';
+
 export type ItemListQuery = {
   /** Undefined until the first result. It keeps the previous result while the next one loads. */
   list: ItemList | undefined;
   /** Changes with the filter and the order. */
   listKey: string;
+  selection: ItemSelection;
+  /** The checked items that match the filter. Actions apply only to these. */
+  selectedIds: string[];
   isError: boolean;
   refetch(): void;
   loadMoreItems(): void;
@@ -18,9 +24,10 @@ export type ItemListQuery = {
 export function useItemList(
   filter: ItemFilter,
   order: ItemOrder,
-  hasMatchingIds: boolean,
 ): ItemListQuery {
   const isFocused = useIsFocused();
+  const selection = useItemSelection();
+  const { isSelecting, checkedIds } = selection;
   const listKey = JSON.stringify([filter, order]);
   const { rowLimit, loadMoreRows } = useRowLimit(listKey);
   const {
@@ -28,12 +35,19 @@ export function useItemList(
     isError,
     refetch,
   } = useGetItemListQuery(
-    { filter, order, rowLimit, hasMatchingIds },
+    { filter, order, rowLimit, hasMatchingIds: isSelecting },
     { skip: !isFocused },
+  );
+  const selectedIds = useMemo(
+    () => list?.matchingIds.filter(itemId => checkedIds?.has(itemId)) ?? [],
+    [list, checkedIds],
   );
   return {
     list,
     listKey,
+    selection,
+    // After an error, `list` can belong to an earlier filter.
+    selectedIds: isError ? [] : selectedIds,
     isError,
     refetch,
     loadMoreItems: () => loadMoreRows(list?.items.length ?? 0),

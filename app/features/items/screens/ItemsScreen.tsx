@@ -15,8 +15,9 @@ import { useServices } from '@app/services/ServicesContext';
 import { ItemListControls } from '../components/ItemListControls';
 import { ItemRowList } from '../components/ItemRowList';
 import { NoMatchesState } from '../components/NoMatchesState';
+import { SelectionBar } from '../components/SelectionBar';
+import { TabSelectionHeader } from '../components/SelectionHeader';
 import { useItemList } from '../hooks/useItemList';
-import { useItemSelection } from '../hooks/useItemSelection';
 import { useItemsTabFilter } from '../hooks/useItemsTabFilter';
 import { createGroupingAction } from '../orderMenu';
 
@@ -27,9 +28,8 @@ export function ItemsScreen({
   const { dialogPresenter } = useServices();
   const [filter, setFilter] = useItemsTabFilter({ navigation, route });
   const [order, setOrder] = useState(DEFAULT_ITEM_ORDER);
-  const selection = useItemSelection();
-  const query = useItemList(filter, order, selection.isSelecting);
-  const { list } = query;
+  const query = useItemList(filter, order);
+  const { list, selection } = query;
 
   function addItem(): void {
     navigation.navigate('ItemEditor', {
@@ -40,7 +40,10 @@ export function ItemsScreen({
 
   function openMenu(): void {
     dialogPresenter.showMenu({
-      actions: [createGroupingAction(order, setOrder)],
+      actions: [
+        { label: 'Select items', onSelect: () => selection.selectItems([]) },
+        createGroupingAction(order, setOrder),
+      ],
     });
   }
 
@@ -75,7 +78,6 @@ export function ItemsScreen({
     return (
       <ItemRowList
         query={query}
-        selection={selection}
         header={
           <ItemListControls
             filter={filter}
@@ -95,6 +97,9 @@ export function ItemsScreen({
   return (
     <TabScreen
       title="Items"
+      header={
+        selection.isSelecting ? <TabSelectionHeader query={query} /> : null
+      }
       actions={
         <>
           {list?.hasAnyItem && (
@@ -114,6 +119,12 @@ export function ItemsScreen({
       }
     >
       {renderContent()}
+      {selection.isSelecting && (
+        <SelectionBar
+          itemIds={query.selectedIds}
+          onComplete={selection.endSelection}
+        />
+      )}
     </TabScreen>
   );
 }

@@ -12,11 +12,12 @@ import { ContainerChips } from '../components/ContainerChips';
 import { EmptySpaceState } from '../components/EmptySpaceState';
 import { ItemGrid } from '../components/ItemGrid';
 import { NoMatchesState } from '../components/NoMatchesState';
+import { SelectionBar } from '../components/SelectionBar';
+import { StackSelectionHeader } from '../components/SelectionHeader';
 import { SpaceActions } from '../components/SpaceActions';
 import { SpaceOverview } from '../components/SpaceOverview';
 import { StatusChips } from '../components/StatusChips';
 import { useItemList } from '../hooks/useItemList';
-import { useItemSelection } from '../hooks/useItemSelection';
 import { useSpaceFilter } from '../hooks/useSpaceFilter';
 
 export function SpaceDetailScreen({
@@ -28,9 +29,8 @@ export function SpaceDetailScreen({
   const isFocused = useIsFocused();
   const { filter, containerNames, setFilter, clearFilter } =
     useSpaceFilter(spaceId);
-  const selection = useItemSelection();
-  const query = useItemList(filter, DEFAULT_ITEM_ORDER, selection.isSelecting);
-  const { list } = query;
+  const query = useItemList(filter, DEFAULT_ITEM_ORDER);
+  const { list, selection } = query;
   const hasItems = list !== undefined && sumStatusCounts(list.statusCounts) > 0;
 
   // Leaves once the editor that deleted the space has closed.
@@ -55,7 +55,6 @@ export function SpaceDetailScreen({
     return (
       <ItemGrid
         query={query}
-        selection={selection}
         header={
           <>
             <SpaceOverview
@@ -91,18 +90,28 @@ export function SpaceDetailScreen({
 
   return (
     <>
-      <ScreenHeader
-        title={space?.name ?? ''}
-        isTitleHidden
-        right={
-          <SpaceActions
-            spaceId={spaceId}
-            hasItems={hasItems}
-            onStartSelection={() => selection.selectItems([])}
-          />
-        }
-      />
+      {selection.isSelecting ? (
+        <StackSelectionHeader query={query} />
+      ) : (
+        <ScreenHeader
+          title={space?.name ?? ''}
+          isTitleHidden
+          right={
+            <SpaceActions
+              spaceId={spaceId}
+              hasItems={hasItems}
+              onStartSelection={() => selection.selectItems([])}
+            />
+          }
+        />
+      )}
       {renderContent()}
+      {selection.isSelecting && (
+        <SelectionBar
+          itemIds={query.selectedIds}
+          onComplete={selection.endSelection}
+        />
+      )}
     </>
   );
 }

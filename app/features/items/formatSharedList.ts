@@ -1,0 +1,24 @@
+import { formatCount } from '@app/domain/formatting';
+import type { Item } from '@app/domain/item';
+import type { Space } from '@app/domain/space';
+
+const nameCollator = new Intl.Collator('en', { numeric: true });
+
+function formatItemLine({ name, quantity, containerName }: Item): string {
+  const quantityText = quantity > 1 ? ` × ${formatCount(quantity)}` : '';
+  const containerText = containerName === '' ? '' : ` (${containerName})`;
+  return `• ${name}${quantityText}${containerText}`;
+}
+
+/** Lists `items` by name under their spaces. Memos and prices stay private. */
+export function formatSharedList(items: Item[], spaces: Space[]): string {
+  return spaces
+    .flatMap(space => {
+      const lines = items
+        .filter(item => item.spaceId === space.id)
+        .sort((left, right) => nameCollator.compare(left.name, right.name))
+        .map(formatItemLine);
+      return lines.length > 0 ? [space.name, ...lines].join('\n') : [];
+    })
+    .join('\n\n');
+}

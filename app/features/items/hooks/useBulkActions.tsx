@@ -1,0 +1,86 @@
+import { useOverlays } from '@app/components/overlays/OverlayContext';
+import { StatusSheet } from '@app/components/StatusSheet';
+import { pluralize } from '@app/domain/formatting';
+import type { ItemStatus } from '@app/domain/status';
+import { useItemUpdates } from '@app/hooks/useItemUpdates';
+import { useWriteErrorToast } from '@app/hooks/useWriteErrorToast';
+import { useDeleteItemsMutation } from '@app/redux/endpoints/items';
+import {
+  useMarkItemsUsedMutation,
+  useMoveItemsMutation,
+} from '@app/redux/endpoints/itemUpdates';
+import { useServices } from '@app/services/ServicesContext';
+
+import { type MoveChoice, MoveSheet } from '../components/MoveSheet';
+import { useShareItems } from './useShareItems';
+
+export type BulkActionName =
+  'moveItems' | 'changeStatus' | 'markUsed' | 'shareItems' | 'deleteItems';
+
+/** Each action resolves to whether it saved a change. */
+export function useBulkActions(
+  itemIds: string[],
+): Record<BulkActionName, () => Promise<boolean>> {
+  const { dialogPresenter } = useServices();
+  const { showSheet, showToast } = useOverlays();
+  const { reportUpdate, changeStatus } = useItemUpdates();
+  const showWriteError = useWriteErrorToast();
+  const shareItems = useShareItems();
+  const [moveItems] = useMoveItemsMutation();
+  const [markItemsUsed] = useMarkItemsUsedMutation();
+  const [deleteItems] = useDeleteItemsMutation();
+  const subject = pluralize(itemIds.length, 'item');
+
+  return {
+    moveItems: async () => {
+      const choice = await showSheet<MoveChoice>(closeSheet => (
+        <MoveSheet itemIds={itemIds} onSelect={closeSheet} />
+      ));
+      if (!choice) {
+        return false;
+      }
+      const { space, containerName } = choice;
+      const targetName = containerName
+        ? `${containerName} in ${space.name}`
+        : space.name;
+      return reportUpdate(
+        moveItems({ itemIds, target: { spaceId: space.id, containerName } }),
+        `${subject} moved to ${targetName}`,
+      );
+    },
+
+    changeStatus: async () => {
+      const status = await showSheet<ItemStatus>(closeSheet => (
+        <StatusSheet onSelect={closeSheet} />
+      ));
+      return status !== undefined && changeStatus(itemIds, status, subject);
+    },
+
+    markUsed: () =>
+      reportUpdate(markItemsUsed(itemIds), `${subject} marked used today`),
+
+    shareItems: async () => {
+      await shareItems(itemIds);
+      return false;
+    },
+
+    deleteItems: async () => {
+      const isConfirmed = await dialogPresenter.requestConfirmation({
+        title: `Delete ${subject}?`,
+        message: 'Photos and history are deleted too. This can’t be undone.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      });
+      if (!isConfirmed) {
+        return false;
+      }
+      const { error } = await deleteItems(itemIds);
+      if (error) {
+        showWriteError(error);
+        return false;
+      }
+      showToast({ message: `${subject} deleted` });
+      return true;
+    },
+  };
+}
