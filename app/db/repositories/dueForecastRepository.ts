@@ -2,15 +2,36 @@ import { addDays } from 'date-fns/addDays';
 
 import { parseCalendarDate } from '@app/domain/calendarDate';
 import { type DueForecast, REMINDER_DAY_COUNT } from '@app/domain/reminderPlan';
-import type { SqlDatabase } from '@app/services/SqlDatabase';
+import type { SqlDatabase, SqlStatement } from '@app/services/SqlDatabase';
 
+import { queryRows, sql } from '../sql';
 import {
-  countDueItems,
+  buildDueCondition,
+  buildReviewableClause,
   type DueCriteria,
   findFirstDueDate,
 } from './dueRepository';
 
-/** Forecasts the due counts from `criteria.date` on, or returns null if no item ever falls due. */
+/**
+ * Builds an expression for the days from `criteria.date` until an item is due, clamped to the
+ * given range. A due item stays due until it is written, which permits a binary search.
+ */
+function buildDueDayOffset(
+  criteria: DueCriteria,
+  minOffset: number,
+  maxOffset: number,
+): SqlStatement {
+  if (minOffset === maxOffset) {
+    return sql`${minOffset}`;
+  }
+  const middleOffset = Math.floor((minOffset + maxOffset) / 2);
+  const date = addDays(criteria.date, middleOffset);
+  return sql`CASE WHEN ${buildDueCondition({ ...criteria, date })}
+    THEN ${buildDueDayOffset(criteria, minOffset, middleOffset)}
+    ELSE ${buildDueDayOffset(criteria, middleOffset + 1, maxOffset)} END`;
+}
+
+/** Forecasts the due counts from `criteria.date` on in one scan, or returns null if no item ever falls due. */
 export async function findDueForecast(
   database: SqlDatabase,
   criteria: DueCriteria,
@@ -19,33 +40,24 @@ export async function findDueForecast(
   if (firstDueDate === null) {
     return null;
   }
-  const startDate = parseCalendarDate(firstDueDate);
-  const dueCounts = new Array<number>(REMINDER_DAY_COUNT);
-
-  function countAtOffset(dayOffset: number): Promise<number> {
-    const date = addDays(startDate, dayOffset);
-    return countDueItems(database, { ...criteria, date });
-  }
-
-  // The count never decreases, so a range with equal ends needs no further query.
-  async function fillRange(
-    firstOffset: number,
-    lastOffset: number,
-  ): Promise<void> {
-    dueCounts[firstOffset] ??= await countAtOffset(firstOffset);
-    dueCounts[lastOffset] ??= await countAtOffset(lastOffset);
-    if (dueCounts[firstOffset] === dueCounts[lastOffset]) {
-      dueCounts.fill(dueCounts[firstOffset], firstOffset, lastOffset);
-    } else if (lastOffset - firstOffset > 1) {
-      const middleOffset = Math.floor((firstOffset + lastOffset) / 2);
-      await fillRange(firstOffset, middleOffset);
-      await fillRange(middleOffset, lastOffset);
-    }
-  }
-
-  await fillRange(0, REMINDER_DAY_COUNT - 1);
-  const finalDueCount = await countAtOffset(
-    criteria.reviewIntervalDays + criteria.unusedThresholdDays,
+  const date = parseCalendarDate(firstDueDate);
+  const rows = await queryRows<{ dayOffset: number; itemCount: number }>(
+    database,
+    sql`SELECT ${buildDueDayOffset({ ...criteria, date }, 0, REMINDER_DAY_COUNT)} AS dayOffset,
+      count(*) AS itemCount ${buildReviewableClause(criteria.spaceId)} GROUP BY dayOffset`,
   );
-  return { firstDueDate, dueCounts, finalDueCount };
+
+  function getDueCount(dayOffset: number): number {
+    return rows
+      .filter(row => row.dayOffset <= dayOffset)
+      .reduce((sum, row) => sum + row.itemCount, 0);
+  }
+
+  return {
+    firstDueDate,
+    dueCounts: Array.from({ length: REMINDER_DAY_COUNT }, (_, dayOffset) =>
+      getDueCount(dayOffset),
+    ),
+    finalDueCount: getDueCount(REMINDER_DAY_COUNT),
+  };
 }

@@ -43,23 +43,40 @@ export function buildReviewableClause(spaceId: string | null): SqlStatement {
 }
 
 /**
- * The only definition of the due rule: a `FROM … WHERE …` clause for each of
+ * The only definition of the due rule: a condition on reviewable items for each of
  * three disjoint sets. The `held_long` and `unused` items are due.
  */
-export function buildQueueClauses(
+function buildQueueConditions(
   criteria: DueCriteria,
 ): Record<QueueName, SqlStatement> {
   const { date, reviewIntervalDays, unusedThresholdDays } = criteria;
-  const isInSpace = buildSpaceCondition(criteria.spaceId);
   const isUnused = sql`unusedSince < ${getCutoffTimestamp(date, unusedThresholdDays)}`;
   const isReviewExpired = sql`unreviewedSince < ${getCutoffTimestamp(date, reviewIntervalDays)}`;
   const isDeferred = sql`unusedDaysAtReview >= ${unusedThresholdDays} AND NOT (${isReviewExpired})`;
-  const fromUnusedItems = sql`${buildReviewableClause(criteria.spaceId)} AND ${isUnused}`;
+  return {
+    held_long: sql`${isReviewExpired} AND NOT (${isUnused}) AND status = 'stored'`,
+    unused: sql`${isUnused} AND NOT (${isDeferred})`,
+    deferred: sql`${isUnused} AND ${isDeferred}`,
+  };
+}
+
+/** Builds the condition that a reviewable item is due. It ignores `criteria.spaceId`. */
+export function buildDueCondition(criteria: DueCriteria): SqlStatement {
+  const conditions = buildQueueConditions(criteria);
+  return sql`((${conditions.unused}) OR (${conditions.held_long}))`;
+}
+
+/** Builds the `FROM … WHERE …` clause of each queue. */
+export function buildQueueClauses(
+  criteria: DueCriteria,
+): Record<QueueName, SqlStatement> {
+  const conditions = buildQueueConditions(criteria);
+  const fromReviewableItems = buildReviewableClause(criteria.spaceId);
   return {
     held_long: sql`FROM items INDEXED BY items_held_long_queue
-      WHERE status = 'stored' AND ${isReviewExpired} AND NOT (${isUnused}) AND ${isInSpace}`,
-    unused: sql`${fromUnusedItems} AND NOT (${isDeferred})`,
-    deferred: sql`${fromUnusedItems} AND ${isDeferred}`,
+      WHERE ${conditions.held_long} AND ${buildSpaceCondition(criteria.spaceId)}`,
+    unused: sql`${fromReviewableItems} AND ${conditions.unused}`,
+    deferred: sql`${fromReviewableItems} AND ${conditions.deferred}`,
   };
 }
 
@@ -79,7 +96,9 @@ async function hasDueItems(
   criteria: DueCriteria,
 ): Promise<boolean> {
   const clauses = buildQueueClauses(criteria);
-  const query = sql`SELECT EXISTS (SELECT 1 ${clauses.held_long}) OR EXISTS (SELECT 1 ${clauses.unused}) AS isDue`;
+  // On a distant date every item is unused, so testing `held_long` first would scan its whole index.
+  const query = sql`SELECT CASE WHEN EXISTS (SELECT 1 ${clauses.unused}) THEN 1
+    ELSE EXISTS (SELECT 1 ${clauses.held_long}) END AS isDue`;
   return (await queryNumber(database, query)) === 1;
 }
 
