@@ -7,6 +7,7 @@ import { DummyAdBanner } from '@dev/stand-ins/DummyAdBanner';
 import type { MemoryFileStorage } from '@dev/stand-ins/memoryFileStorage';
 
 import { createFakeDataServices } from './createFakeDataServices';
+import { createFakeAppLifecycle } from './fakeAppLifecycle';
 import { createFakeReminderScheduler } from './fakeReminderScheduler';
 
 const PHONE_METRICS = {
@@ -31,17 +32,10 @@ function createFakeNetworkMonitor() {
 
 /** One fake phone. Its files and stored values outlive a render, so it can launch the app again. */
 export function createFakeServices(fileStorage?: MemoryFileStorage) {
-  const foregroundEmitter = createEmitter();
-  const backgroundEmitter = createEmitter();
   const storedValues = new Map();
   return {
     ...createFakeDataServices(fileStorage),
-    appLifecycle: {
-      onForeground: foregroundEmitter.subscribe,
-      emitForeground: foregroundEmitter.emit,
-      onBackground: backgroundEmitter.subscribe,
-      emitBackground: backgroundEmitter.emit,
-    },
+    appLifecycle: createFakeAppLifecycle(),
     dialogPresenter: createDialogPresenter(),
     documentPicker: {
       pickDocument: jest.fn(async () => null),

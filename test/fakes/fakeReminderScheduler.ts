@@ -10,7 +10,15 @@ export function createFakeReminderScheduler() {
     permissionStatus: 'granted' as PermissionStatus,
     scheduledCalls: [] as ScheduledCall[],
     emitOpen: openEmitter.emit,
-    onOpen: openEmitter.subscribe,
+    /** Set it before the launch to simulate a tap that cold-starts the app. */
+    hasLaunchTap: false,
+    onOpen(listener: () => void) {
+      if (scheduler.hasLaunchTap) {
+        scheduler.hasLaunchTap = false;
+        listener();
+      }
+      return openEmitter.subscribe(listener);
+    },
     getPermissionStatus: async () => scheduler.permissionStatus,
     requestPermission: async () => scheduler.permissionStatus,
     async scheduleDaily(timeHHmm: string, body: string) {

@@ -62,6 +62,7 @@ div:has(> input[role='switch']) {
     width: 27px !important;
     height: 27px !important;
     margin: 0 !important;
+    transform: none;
     background: #fff !important;
     box-shadow: 0 2px 5px #0003 !important;
   }
