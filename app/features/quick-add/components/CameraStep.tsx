@@ -1,5 +1,11 @@
 import pLimit from 'p-limit';
-import { type Dispatch, type ReactElement, useRef, useState } from 'react';
+import {
+  type Dispatch,
+  type ReactElement,
+  useCallback,
+  useRef,
+  useState,
+} from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -47,10 +53,11 @@ export function CameraStep({
     }
   }
 
-  // Leaving unmounts the camera, which would abort the pending captures.
-  function leaveStep(action: BatchAction): Promise<void> {
-    return enqueueCameraTask(() => dispatch(action));
-  }
+  // Selecting a photo unmounts the camera, which would abort the pending captures.
+  const dispatchAfterCaptures = useCallback(
+    (action: BatchAction) => enqueueCameraTask(dispatch, action),
+    [enqueueCameraTask, dispatch],
+  );
 
   return (
     <View
@@ -84,13 +91,12 @@ export function CameraStep({
             library={library}
           />
         )}
-        <ImportStatus photos={batch.photos} imports={imports} />
+        <View style={styles.importStatus}>
+          <ImportStatus photos={batch.photos} imports={imports} />
+        </View>
       </View>
       {batch.photos.length > 0 ? (
-        <ThumbnailStrip
-          batch={batch}
-          onSelect={id => leaveStep({ type: 'selected', id })}
-        />
+        <ThumbnailStrip batch={batch} dispatch={dispatchAfterCaptures} />
       ) : (
         <CameraHint />
       )}
@@ -110,7 +116,7 @@ export function CameraStep({
           icon="arrow-right"
           isPrimary
           isDisabled={batch.photos.length === 0}
-          onPress={() => leaveStep({ type: 'naming_started' })}
+          onPress={() => dispatchAfterCaptures({ type: 'naming_started' })}
         />
       </View>
     </View>
@@ -120,6 +126,7 @@ export function CameraStep({
 const styles = StyleSheet.create({
   step: { flex: 1, gap: 12 },
   frame: { flex: 1, overflow: 'hidden' },
+  importStatus: { position: 'absolute', left: 8, right: 8, bottom: 8 },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -21,7 +21,7 @@ function describeErrors(errors: PhotoImports['errors']): string {
 
 type Props = { photos: BatchPhoto[]; imports: PhotoImports };
 
-/** Overlays the bottom of its parent. A toast would cover the shutter or the name field. */
+/** Shows failures here, because a toast would cover the shutter or the name field. */
 export function ImportStatus({ photos, imports }: Props): ReactElement | null {
   const { colors } = useTheme();
   const importedCount = photos.filter(photo => photo.photoPath !== null).length;
@@ -62,14 +62,7 @@ export function ImportStatus({ photos, imports }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    position: 'absolute',
-    left: 8,
-    right: 8,
-    bottom: 8,
-    paddingLeft: 12,
-    borderRadius: RADIUS.control,
-  },
+  card: { paddingLeft: 12, borderRadius: RADIUS.control },
   errorRow: { flexDirection: 'row', alignItems: 'center' },
   progressRow: {
     flexDirection: 'row',

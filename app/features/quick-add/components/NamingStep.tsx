@@ -77,16 +77,10 @@ export function NamingStep({
             isCompact={isCompact}
             onOpenCamera={() => dispatch({ type: 'selected', id: null })}
             onRemove={removePhoto}
-          >
-            <ImportStatus photos={photos} imports={imports} />
-          </PhotoPreview>
-        </View>
-        {!isCompact && (
-          <ThumbnailStrip
-            batch={batch}
-            onSelect={id => dispatch({ type: 'selected', id })}
           />
-        )}
+          <ImportStatus photos={photos} imports={imports} />
+        </View>
+        {!isCompact && <ThumbnailStrip batch={batch} dispatch={dispatch} />}
         <View style={[styles.form, { marginHorizontal }]}>
           <NameField
             photo={photo}
@@ -111,6 +105,6 @@ const styles = StyleSheet.create({
   step: { flex: 1 },
   disabled: { pointerEvents: 'none' },
   content: { flexGrow: 1, gap: 10, paddingTop: 2, paddingBottom: 8 },
-  preview: { flexGrow: 1, minHeight: 96 },
+  preview: { flexGrow: 1, gap: 6 },
   form: { gap: 8 },
 });

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
@@ -10,7 +10,7 @@ import { RADIUS } from '@app/theme/theme';
 import { useTheme } from '@app/theme/ThemeProvider';
 import { MAX_BAR_FONT_SCALE } from '@app/theme/typography';
 
-type Props = PropsWithChildren<{
+type Props = {
   photo: BatchPhoto;
   /** As in "3 of 12". */
   positionText: string;
@@ -18,7 +18,7 @@ type Props = PropsWithChildren<{
   isCompact: boolean;
   onOpenCamera(): void;
   onRemove(): void;
-}>;
+};
 
 export function PhotoPreview({
   photo,
@@ -26,7 +26,6 @@ export function PhotoPreview({
   isCompact,
   onOpenCamera,
   onRemove,
-  children,
 }: Props): ReactElement {
   const { colors } = useTheme();
   const label = `Photo ${positionText}`;
@@ -71,13 +70,17 @@ export function PhotoPreview({
           onPress={onOpenCamera}
         />
       </View>
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.card },
+  frame: {
+    flexGrow: 1,
+    minHeight: 96,
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+  },
   toolbar: { flexDirection: 'row', alignItems: 'center', padding: 4 },
   position: {
     marginLeft: 5,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@app/components/Icon';
@@ -15,14 +15,15 @@ type Props = {
   photo: BatchPhoto;
   index: number;
   isSelected: boolean;
-  onPress(): void;
+  onSelect(photoId: string): void;
 };
 
-export function Thumbnail({
+/** Memoized, because each keystroke in the name field rerenders the strip. */
+export const Thumbnail = memo(function Thumbnail({
   photo,
   index,
   isSelected,
-  onPress,
+  onSelect,
 }: Props): ReactElement {
   const { colors } = useTheme();
   const name = photo.isNamed ? resolveItemName(photo, index) : 'unnamed';
@@ -32,7 +33,7 @@ export function Thumbnail({
       label={`Photo ${index + 1}, ${name}`}
       aria-checked={isSelected}
       aria-busy={photo.photoPath === null}
-      onPress={() => onPress()}
+      onPress={() => onSelect(photo.id)}
       style={[styles.ring, isSelected && { borderColor: colors.accent }]}
     >
       {photo.photoPath === null ? (
@@ -51,7 +52,7 @@ export function Thumbnail({
       )}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   ring: {

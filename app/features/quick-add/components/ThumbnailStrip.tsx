@@ -1,17 +1,27 @@
-import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import {
+  type Dispatch,
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useRef,
+} from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useContentMargin } from '@app/components/useContentMargin';
-import type { BatchPhoto, PhotoBatch } from '@app/domain/photoBatch';
+import type {
+  BatchAction,
+  BatchPhoto,
+  PhotoBatch,
+} from '@app/domain/photoBatch';
 
 import { Thumbnail, THUMBNAIL_SIZE } from './Thumbnail';
 
 const PRECEDING_THUMBNAIL_COUNT = 2;
 
-type Props = { batch: PhotoBatch; onSelect(photoId: string): void };
+type Props = { batch: PhotoBatch; dispatch: Dispatch<BatchAction> };
 
 /** Keeps the selected photo in view, or the newest if none is selected. */
-export function ThumbnailStrip({ batch, onSelect }: Props): ReactElement {
+export function ThumbnailStrip({ batch, dispatch }: Props): ReactElement {
   const { photos, selectedId } = batch;
   const listRef = useRef<FlatList<BatchPhoto>>(null);
   const margin = useContentMargin();
@@ -19,6 +29,11 @@ export function ThumbnailStrip({ batch, onSelect }: Props): ReactElement {
     selectedId === null
       ? photos.length - 1
       : photos.findIndex(photo => photo.id === selectedId);
+
+  const selectPhoto = useCallback(
+    (id: string) => dispatch({ type: 'selected', id }),
+    [dispatch],
+  );
 
   const scrollToTarget = useCallback(() => {
     const firstIndex = Math.max(0, targetIndex - PRECEDING_THUMBNAIL_COUNT);
@@ -37,7 +52,7 @@ export function ThumbnailStrip({ batch, onSelect }: Props): ReactElement {
             photo={photo}
             index={index}
             isSelected={photo.id === selectedId}
-            onPress={() => onSelect(photo.id)}
+            onSelect={selectPhoto}
           />
         )}
         getItemLayout={(_photos, index) => ({

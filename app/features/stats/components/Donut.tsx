@@ -26,6 +26,7 @@ export function Donut({ counts }: Props): ReactElement {
       accessible
       role="img"
       aria-label={`By status: ${describeStatusCounts(counts)}`}
+      style={styles.donut}
     >
       <Svg width={SIZE} height={SIZE}>
         {computeRingSegments(counts, CIRCUMFERENCE).map(
@@ -67,6 +68,7 @@ export function Donut({ counts }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  donut: { marginVertical: 8 },
   hole: { alignItems: 'center', justifyContent: 'center' },
   unit: { marginTop: -3 },
 });

@@ -11,10 +11,12 @@ import {
 import { formatCount } from '@app/domain/formatting';
 import type { MonthTotal } from '@app/domain/stats';
 import { useTheme } from '@app/theme/ThemeProvider';
-import { FONT_FAMILIES, TEXT_STYLES } from '@app/theme/typography';
+import { FONT_FAMILIES } from '@app/theme/typography';
 
 import { useChartWidth } from './ChartCard';
 
+const FONT_SIZE = 11;
+const MAX_COUNT_WIDTH_IN_EMS = 2.25;
 const LABEL_HEIGHT = 20;
 const LABEL_GAP = 5;
 const MIN_BAR_HEIGHT = 3;
@@ -51,6 +53,10 @@ export function MonthlyBars({ monthTotals, onPress }: Props): ReactElement {
   const columnWidth = chartWidth / monthTotals.length;
   const barWidth = columnWidth * BAR_WIDTH_RATIO;
   const monthPattern = columnWidth < MONTH_ABBREVIATION_WIDTH ? 'MMMMM' : 'MMM';
+  const countFontSize = Math.min(
+    FONT_SIZE,
+    columnWidth / MAX_COUNT_WIDTH_IN_EMS,
+  );
   const heightPerItem =
     (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) /
     Math.max(...monthTotals.map(({ itemCount }) => itemCount));
@@ -65,7 +71,7 @@ export function MonthlyBars({ monthTotals, onPress }: Props): ReactElement {
       <G
         key={month}
         fontFamily={FONT_FAMILIES.medium}
-        fontSize={TEXT_STYLES.caption.fontSize}
+        fontSize={FONT_SIZE}
         textAnchor="middle"
       >
         {itemCount > 0 && (
@@ -73,6 +79,7 @@ export function MonthlyBars({ monthTotals, onPress }: Props): ReactElement {
             x={centerX}
             y={BASELINE_Y - height - LABEL_GAP}
             fill={colors.accent}
+            fontSize={countFontSize}
           >
             {abbreviateCount(itemCount)}
           </Text>
