@@ -110,18 +110,23 @@ export async function findFirstDueDate(
   database: SqlDatabase,
   criteria: DueCriteria,
 ): Promise<CalendarDate | null> {
-  let firstDueDate: CalendarDate | null = null;
+  function isDueAfter(dayOffset: number): Promise<boolean> {
+    const date = addDays(criteria.date, dayOffset);
+    return hasDueItems(database, { ...criteria, date });
+  }
+
+  if (!(await isDueAfter(MAX_DUE_DAY_OFFSET))) {
+    return null;
+  }
   let minDayOffset = 0;
   let maxDayOffset = MAX_DUE_DAY_OFFSET;
-  while (minDayOffset <= maxDayOffset) {
+  while (minDayOffset < maxDayOffset) {
     const dayOffset = Math.floor((minDayOffset + maxDayOffset) / 2);
-    const date = addDays(criteria.date, dayOffset);
-    if (await hasDueItems(database, { ...criteria, date })) {
-      firstDueDate = toCalendarDate(date);
-      maxDayOffset = dayOffset - 1;
+    if (await isDueAfter(dayOffset)) {
+      maxDayOffset = dayOffset;
     } else {
       minDayOffset = dayOffset + 1;
     }
   }
-  return firstDueDate;
+  return toCalendarDate(addDays(criteria.date, minDayOffset));
 }

@@ -44,7 +44,7 @@ export function EmptyQueue({
       <EmptyState
         illustration={<IconCircle icon="clipboard-check-outline" />}
         title="Nothing to review yet"
-        message="Add your things, and we’ll bring up the ones you haven’t checked or used in a while."
+        message="Things you haven’t checked or used in a long time will show up here."
         action={{
           label: 'Add an item',
           onPress: () =>

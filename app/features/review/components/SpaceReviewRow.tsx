@@ -24,7 +24,7 @@ export function SpaceReviewRow({ spaces }: Props): ReactElement {
     const spaceId = await showSheet<string>(closeSheet => (
       <SheetLayout
         title="Which space?"
-        message="You’ll see everything there that’s Stored or To organize."
+        message="You’ll see each item that’s Stored or To organize, whether it’s due or not."
       >
         <ListSection separatorInset="icon">
           {spaces.map(space => (

@@ -28,7 +28,7 @@ export function useSaveDecision(): SaveDecision {
       return reportUpdate(
         markItemsReviewed([id]),
         status === 'to_organize'
-          ? `${subject} checked. It stays To organize.`
+          ? `${subject} stays To organize`
           : `${subject} kept`,
       );
     }
