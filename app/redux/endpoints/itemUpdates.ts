@@ -48,15 +48,14 @@ export const itemUpdatesApi = api.injectEndpoints({
       queryFn: defineAuxiliaryWrite(setDisposalMethod),
       invalidatesTags: ['Item'],
     }),
-    // Returns the reverted item ids.
+    // Returns the record that it reverted.
     undoLatestUpdate: build.mutation({
       queryFn: defineWrite(async (context, _argument, { getState }) => {
         const record = selectUndoRecord(getState() as RootState);
-        if (!record) {
-          return [];
+        if (record) {
+          await revertUpdate(context, record);
         }
-        await revertUpdate(context, record);
-        return record.previousItems.map(item => item.id);
+        return record;
       }),
       invalidatesTags: ['Item'],
     }),
