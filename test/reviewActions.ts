@@ -1,0 +1,27 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from './renderApp';
+import type { Seed } from './testContext';
+import { advanceTimers, openTab, pressButton } from './userActions';
+
+/** Longer than the lock that follows each decision. */
+export const DECISION_TIMEOUT_MS = 450;
+
+export async function renderReview(seed?: Seed) {
+  const app = await renderApp(seed);
+  await openTab('Review');
+  return app;
+}
+
+/** Presses a card's button, then waits until the list accepts the next decision. */
+export async function pressDecision(label: string, itemName = 'Wool coat') {
+  await pressButton(`${label}: ${itemName}`);
+  await advanceTimers(DECISION_TIMEOUT_MS);
+}
+
+/** Returns the item name of each rendered card. */
+export function listCardNames() {
+  return screen
+    .queryAllByLabelText(/^Keep: /)
+    .map(button => button.props.accessibilityLabel.replace('Keep: ', ''));
+}
