@@ -20,9 +20,9 @@ export function normalizeCell(text: string): string {
   return text.normalize('NFKC').toLowerCase();
 }
 
-/** Reduces a header or a keyword to its letters: "Unit_Price (USD)" becomes "unitprice". */
+/** Drops case and word separators: "To_Organize." becomes "toorganize". */
 export function toKeyword(text: string): string {
-  return normalizeCell(text).replace(/\([^()]*\)|[^a-z#]/g, '');
+  return normalizeCell(text).replace(/[\s_.-]/g, '');
 }
 
 export function truncateText(text: string, maxLength: number): string {

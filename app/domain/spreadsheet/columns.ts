@@ -1,4 +1,4 @@
-import { toKeyword } from './cellText';
+import { normalizeCell } from './cellText';
 import { type ColumnKind, HEADER_RULES } from './headerSynonyms';
 import type { ImportField } from './importEntry';
 
@@ -17,8 +17,13 @@ const HOMEBOX_PREFIX_PATTERN = /^hb[._ ]+(field[._ ]+)?/i;
 const HOMEBOX_OPTIONAL_HEADER_PATTERN = /^hb[._ ]+(?!field|name)[a-z]/i;
 const ZERO_VALUE_PATTERN = /^(0([.,]0+)?|false|0001-01-01.*)$/i;
 
+/** Reduces a header to its letters: "Unit_Price (USD)" becomes "unitprice". */
+function toHeaderKeyword(header: string): string {
+  return normalizeCell(header).replace(/\([^()]*\)|[^a-z#]/g, '');
+}
+
 function splitKeywords(list: string | undefined): string[] {
-  return list?.split(',').map(toKeyword) ?? [];
+  return list?.split(',').map(toHeaderKeyword) ?? [];
 }
 
 const KEYWORD_RULES = HEADER_RULES.flatMap(({ synonyms, requires, ...rule }) =>
@@ -44,7 +49,7 @@ function formatLabel(header: string, index: number): string {
 }
 
 export function matchColumns(headers: string[]): Column[] {
-  const keywords = headers.map(toKeyword);
+  const keywords = headers.map(toHeaderKeyword);
   const rulesByIndex = new Map<number, (typeof KEYWORD_RULES)[number]>();
   const matchedFields = new Set<ImportField | null>();
   const applicableRules = KEYWORD_RULES.filter(rule =>

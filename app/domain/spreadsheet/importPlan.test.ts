@@ -51,6 +51,12 @@ describe('statuses', () => {
     },
   );
 
+  it('keeps a status with a remark in the memo', () => {
+    expect(planFile('Name,Status\nLamp,Sold (maybe)').changes).toEqual([
+      { name: 'Lamp', memo: 'Status: Sold (maybe)' },
+    ]);
+  });
+
   it('reads a disposal method in the status column as organized', () => {
     expect(planFile('Name,Status\nLamp,Given away').changes).toMatchObject([
       { status: 'organized', disposalMethod: 'given_away' },
@@ -92,12 +98,17 @@ describe('memos', () => {
 });
 
 describe('rows', () => {
-  it('skips a total row, with a warning', () => {
-    expect(planFile('Name,Room,Price\nLamp,Den,5\nTotal,,5')).toMatchObject({
-      addedCount: 1,
-      warnings: [{ rowNumber: 3, code: 'total_row' }],
-    });
-  });
+  it.each(['Total', '-----'])(
+    'skips a row named "%s", with a warning',
+    name => {
+      expect(planFile(`Name,Room,Price\nLamp,Den,5\n${name},,5`)).toMatchObject(
+        {
+          addedCount: 1,
+          warnings: [{ rowNumber: 3, code: 'non_item_row' }],
+        },
+      );
+    },
+  );
 
   it('imports a row whose ordinary Type column says Folder', () => {
     expect(planFile('Name,Type\nTax papers,Folder').addedCount).toBe(1);

@@ -2,7 +2,7 @@ import type { ImportField } from './importEntry';
 
 export type ImportWarningCode =
   | 'missing_name'
-  | 'total_row'
+  | 'non_item_row'
   | 'duplicate_id'
   | 'stale_row'
   | 'extra_cells'

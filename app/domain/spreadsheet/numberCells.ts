@@ -1,5 +1,9 @@
 import { MAX_QUANTITY } from '../item';
-import { parsePriceWithSeparator, PRICE_SCALE } from '../price';
+import {
+  type DecimalSeparator,
+  parsePriceWithSeparator,
+  PRICE_SCALE,
+} from '../price';
 import { normalizeCell } from './cellText';
 import type { CellParser } from './columnValues';
 
@@ -9,18 +13,26 @@ const CURRENCY_PATTERN = new RegExp(`^(${CURRENCY})|(${CURRENCY})$`, 'g');
 // As in the German "12,-".
 const NO_FRACTION_PATTERN = /[.,][-–]$/;
 const QUANTITY_UNIT_PATTERN = /^[x×]|([x×]|pcs?\.?|pieces?)$/;
+const EXPONENT_PATTERN = /^\d([.,]\d+)?e[+-]\d+$/;
+
+/** Reads a number with each decimal separator, scaled by `PRICE_SCALE`. */
+function parseAmount(text: string): Record<DecimalSeparator, number | null> {
+  if (EXPONENT_PATTERN.test(text)) {
+    const decimalText = String(Number(text.replace(',', '.')));
+    const amount = parsePriceWithSeparator(decimalText, '.');
+    return { '.': amount, ',': amount };
+  }
+  return {
+    '.': parsePriceWithSeparator(text, '.'),
+    ',': parsePriceWithSeparator(text, ','),
+  };
+}
 
 export const PRICE_PARSER: CellParser<number> = {
   formats: ['.', ','],
   parseCell(text) {
-    const amount = normalizeCell(text)
-      .replace(CURRENCY_PATTERN, '')
-      .trim()
-      .replace(NO_FRACTION_PATTERN, '');
-    return {
-      '.': parsePriceWithSeparator(amount, '.'),
-      ',': parsePriceWithSeparator(amount, ','),
-    };
+    const amountText = normalizeCell(text).replace(CURRENCY_PATTERN, '').trim();
+    return parseAmount(amountText.replace(NO_FRACTION_PATTERN, ''));
   },
 };
 
@@ -34,10 +46,9 @@ function toQuantity(scaledAmount: number | null): number | null {
 export const QUANTITY_PARSER: CellParser<number> = {
   formats: ['.', ','],
   parseCell(text) {
-    const amount = normalizeCell(text).replace(QUANTITY_UNIT_PATTERN, '');
-    return {
-      '.': toQuantity(parsePriceWithSeparator(amount, '.')),
-      ',': toQuantity(parsePriceWithSeparator(amount, ',')),
-    };
+    const amounts = parseAmount(
+      normalizeCell(text).replace(QUANTITY_UNIT_PATTERN, ''),
+    );
+    return { '.': toQuantity(amounts['.']), ',': toQuantity(amounts[',']) };
   },
 };

@@ -6,7 +6,8 @@ import { readMemo } from './readMemo';
 import { readStatus } from './readStatus';
 import type { RowReader } from './RowReader';
 
-const TOTAL_PATTERN = /^((grand |sub)?totals?|sum):?$/i;
+// A total, or a divider such as "-----".
+const NON_ITEM_NAME_PATTERN = /^((grand |sub)?totals?:?|sum:?|[-=_*`]{3,})$/i;
 
 /** Reports whether the row is an item, and warns if it is not. */
 export function checkItemRow(reader: RowReader, hasItemId: boolean): boolean {
@@ -15,8 +16,12 @@ export function checkItemRow(reader: RowReader, hasItemId: boolean): boolean {
     reader.addWarning('missing_name', 'name');
     return false;
   }
-  if (TOTAL_PATTERN.test(name) && !hasItemId && !reader.getText('spaceName')) {
-    reader.addWarning('total_row', 'name');
+  if (
+    NON_ITEM_NAME_PATTERN.test(name) &&
+    !hasItemId &&
+    !reader.getText('spaceName')
+  ) {
+    reader.addWarning('non_item_row', 'name');
     return false;
   }
   return true;
