@@ -39,7 +39,7 @@ export function PrivacyScreen(): ReactElement {
           title="Crash reports"
           icon="bug"
           colorHex={SWATCHES.orange.light}
-          text="When something goes wrong, a report goes to Sentry, our crash reporting service. It says where the app failed, the app’s version and your phone’s model. If the app quits, it also holds a random installation ID and technical details about your phone. Names, memos and photos are never attached."
+          text="When something goes wrong, a report goes to Sentry, our crash reporting service. It holds the kind of error, where in the app it happened, the app’s version and your phone’s model. If the app quits, it also holds a random installation ID and technical details about your phone. Names, memos and photos are never attached."
         />
       </ListSection>
     </ScreenScrollView>
