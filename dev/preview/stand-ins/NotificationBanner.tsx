@@ -17,6 +17,9 @@ export function NotificationBanner(): ReactElement {
   );
 
   useEffect(() => {
+    if (!notification) {
+      return undefined;
+    }
     const timer = setTimeout(() => setNotification(null), BANNER_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [notification]);
