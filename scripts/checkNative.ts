@@ -79,6 +79,8 @@ function checkPlatform(platform: Platform, outputDirectory: string): void {
     `--path=${PROJECT_ROOT}`,
     `--targetPlatform=${platform}`,
     `--outputPath=${path.join(outputDirectory, 'codegen')}`,
+    // Without it, React Native's own specs are written into node_modules.
+    '--forceOutputPath',
   ]);
   console.log(`${platform}: autolinking and codegen passed`);
 }
