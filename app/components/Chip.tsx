@@ -17,6 +17,8 @@ type Props = {
   count?: number;
   /** When defined, the chip is a radio button. */
   isSelected?: boolean;
+  /** Use `fill` inside a `ListSection`, whose background is `surface`. */
+  background?: 'surface' | 'fill';
 };
 
 export function Chip({
@@ -26,6 +28,7 @@ export function Chip({
   iconColor,
   count,
   isSelected,
+  background = 'surface',
 }: Props): ReactElement {
   const { colors } = useTheme();
   return (
@@ -39,7 +42,7 @@ export function Chip({
       <View
         style={[
           styles.chip,
-          { backgroundColor: isSelected ? colors.accent : colors.surface },
+          { backgroundColor: isSelected ? colors.accent : colors[background] },
         ]}
       >
         {icon && (

@@ -25,7 +25,13 @@ export function TextFieldRow({
       >
         {inputProps.label}
       </AppText>
-      <AppTextInput {...inputProps} style={[styles.input, style]} />
+      <AppTextInput
+        {...inputProps}
+        style={[
+          inputProps.multiline ? styles.multilineInput : styles.input,
+          style,
+        ]}
+      />
       {errorMessage !== undefined && (
         <View style={styles.error}>
           <FieldError message={errorMessage} />
@@ -43,6 +49,14 @@ const styles = StyleSheet.create({
     marginTop: -LABEL_HEIGHT,
     paddingTop: LABEL_HEIGHT + 2,
     paddingBottom: 10,
+  },
+  // The height limit keeps the whole input above the keyboard on a small phone.
+  multilineInput: {
+    minHeight: 64,
+    maxHeight: 168,
+    marginTop: 2,
+    marginBottom: 8,
+    verticalAlign: 'top',
   },
   error: { paddingBottom: 10 },
 });

@@ -38,7 +38,7 @@ export const ContainerSuggestions = memo(function ContainerSuggestions({
         <Chip
           key={containerName}
           label={containerName}
-          icon="package-variant-closed"
+          background="fill"
           onPress={() => onSelect({ containerName })}
         />
       ))}

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
@@ -35,7 +35,6 @@ export function DetailsSection({ form }: Props): ReactElement {
         label="Memo"
         placeholder="Size, condition, who gave it to you…"
         multiline
-        style={styles.memo}
       />
       <ListRow
         title="More details"
@@ -81,8 +80,3 @@ export function DetailsSection({ form }: Props): ReactElement {
     </ListSection>
   );
 }
-
-const styles = StyleSheet.create({
-  // The height limit keeps the whole field above the keyboard on a small phone.
-  memo: { maxHeight: 180, verticalAlign: 'top' },
-});

@@ -13,7 +13,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ScreenScrollView } from '@app/components/ScreenScrollView';
 
 // Keeps the field visible above its error.
-const ERROR_TOP_OFFSET = 140;
+const ERROR_TOP_OFFSET = 200;
 
 /** The ref for the view of the form's first error. */
 export const FirstErrorRefContext = createContext<Ref<View>>(null);
