@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@app/components/Chip';
-import { toSearchKey } from '@app/domain/text';
+import { filterContainerNames } from '@app/domain/containerSuggestions';
 import { useListContainerNamesQuery } from '@app/redux/endpoints/items';
 
 const MAX_SUGGESTION_COUNT = 12;
@@ -20,9 +20,8 @@ export const ContainerSuggestions = memo(function ContainerSuggestions({
 }: Props): ReactElement | null {
   const { currentData: containerNames = [] } =
     useListContainerNamesQuery(spaceId);
-  const typedKey = toSearchKey(typedName.trim());
-  const suggestions = containerNames
-    .filter(name => name !== typedName && toSearchKey(name).includes(typedKey))
+  const suggestions = filterContainerNames(containerNames, typedName)
+    .filter(name => name !== typedName)
     .slice(0, MAX_SUGGESTION_COUNT);
   if (suggestions.length === 0) {
     return null;
