@@ -117,6 +117,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   value: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: 8 },
-  shrinkable: { flexShrink: 1 },
+  shrinkable: { flexShrink: 1, minWidth: 0 },
   chevron: { marginLeft: -8, marginRight: -6, opacity: 0.7 },
 });

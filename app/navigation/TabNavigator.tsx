@@ -30,6 +30,8 @@ import { SpacesNavigator } from './SpacesNavigator';
 import { TabBar } from './TabBar';
 
 const MAX_BADGE_COUNT = 99;
+// A longer title reaches the header's buttons on a small phone.
+const MAX_BACK_TITLE_LENGTH = 14;
 
 const TABS: Record<
   keyof TabParams,
@@ -69,7 +71,8 @@ export function getBackTitle(
   const screenRoute = tabsState && findFocusedRoute(tabsState);
   if (screenRoute?.name === 'SpaceDetail') {
     const { spaceId } = screenRoute.params as SpacesStackParams['SpaceDetail'];
-    return spaces.find(space => space.id === spaceId)?.name ?? 'Back';
+    const name = spaces.find(space => space.id === spaceId)?.name;
+    return name && name.length <= MAX_BACK_TITLE_LENGTH ? name : 'Back';
   }
   const tabName = tabsState?.routes[tabsState.index ?? 0]?.name ?? 'SpacesTab';
   return TABS[tabName as keyof TabParams].label;

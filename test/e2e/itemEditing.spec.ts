@@ -58,10 +58,10 @@ test('check 4: a future purchase date shows an error and saves nothing', async (
 });
 
 test.describe('offline', () => {
-  test.beforeEach(async ({ app, context }) => {
+  test.beforeEach(async ({ app }) => {
     await app.openScenario('demo');
     await app.getByText('Test banner').waitFor();
-    await context.setOffline(true);
+    await app.panel.getByLabel('Airplane mode').check();
   });
 
   test('check 12: the ad slot is hidden', async ({ app }) => {

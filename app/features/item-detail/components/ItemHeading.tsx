@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     columnGap: 12,
     rowGap: 4,
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });
