@@ -91,9 +91,11 @@ export function CameraStep({
             library={library}
           />
         )}
-        <View style={styles.importStatus}>
-          <ImportStatus photos={batch.photos} imports={imports} />
-        </View>
+        <ImportStatus
+          photos={batch.photos}
+          imports={imports}
+          style={styles.importStatus}
+        />
       </View>
       {batch.photos.length > 0 ? (
         <ThumbnailStrip batch={batch} dispatch={dispatchAfterCaptures} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
 import { FieldError } from '@app/components/FieldError';
@@ -19,10 +19,18 @@ function describeErrors(errors: PhotoImports['errors']): string {
     : message;
 }
 
-type Props = { photos: BatchPhoto[]; imports: PhotoImports };
+type Props = {
+  photos: BatchPhoto[];
+  imports: PhotoImports;
+  style: StyleProp<ViewStyle>;
+};
 
 /** Shows failures here, because a toast would cover the shutter or the name field. */
-export function ImportStatus({ photos, imports }: Props): ReactElement | null {
+export function ImportStatus({
+  photos,
+  imports,
+  style,
+}: Props): ReactElement | null {
   const { colors } = useTheme();
   const importedCount = photos.filter(photo => photo.photoPath !== null).length;
   const isImporting = importedCount < photos.length;
@@ -31,7 +39,7 @@ export function ImportStatus({ photos, imports }: Props): ReactElement | null {
     return null;
   }
   return (
-    <View style={[styles.card, { backgroundColor: colors.surface }]}>
+    <View style={[styles.card, { backgroundColor: colors.surface }, style]}>
       {hasErrors && (
         <View style={styles.errorRow}>
           <View style={styles.flexible}>

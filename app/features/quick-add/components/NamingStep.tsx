@@ -78,8 +78,12 @@ export function NamingStep({
             onOpenCamera={() => dispatch({ type: 'selected', id: null })}
             onRemove={removePhoto}
           />
-          <ImportStatus photos={photos} imports={imports} />
         </View>
+        <ImportStatus
+          photos={photos}
+          imports={imports}
+          style={{ marginHorizontal }}
+        />
         {!isCompact && <ThumbnailStrip batch={batch} dispatch={dispatch} />}
         <View style={[styles.form, { marginHorizontal }]}>
           <NameField
@@ -105,6 +109,6 @@ const styles = StyleSheet.create({
   step: { flex: 1 },
   disabled: { pointerEvents: 'none' },
   content: { flexGrow: 1, gap: 10, paddingTop: 2, paddingBottom: 8 },
-  preview: { flexGrow: 1, gap: 6 },
+  preview: { flexGrow: 1 },
   form: { gap: 8 },
 });

@@ -16,7 +16,7 @@ import { FONT_FAMILIES } from '@app/theme/typography';
 import { useChartWidth } from './ChartCard';
 
 const FONT_SIZE = 11;
-const MAX_COUNT_WIDTH_IN_EMS = 2.25;
+const DIGIT_WIDTH_IN_EMS = 0.83;
 const LABEL_HEIGHT = 20;
 const LABEL_GAP = 5;
 const MIN_BAR_HEIGHT = 3;
@@ -53,10 +53,6 @@ export function MonthlyBars({ monthTotals, onPress }: Props): ReactElement {
   const columnWidth = chartWidth / monthTotals.length;
   const barWidth = columnWidth * BAR_WIDTH_RATIO;
   const monthPattern = columnWidth < MONTH_ABBREVIATION_WIDTH ? 'MMMMM' : 'MMM';
-  const countFontSize = Math.min(
-    FONT_SIZE,
-    columnWidth / MAX_COUNT_WIDTH_IN_EMS,
-  );
   const heightPerItem =
     (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) /
     Math.max(...monthTotals.map(({ itemCount }) => itemCount));
@@ -67,6 +63,8 @@ export function MonthlyBars({ monthTotals, onPress }: Props): ReactElement {
   ): ReactElement {
     const centerX = (index + 0.5) * columnWidth;
     const height = MIN_BAR_HEIGHT + itemCount * heightPerItem;
+    const countText = abbreviateCount(itemCount);
+    const maxFontSize = columnWidth / (countText.length * DIGIT_WIDTH_IN_EMS);
     return (
       <G
         key={month}
@@ -79,9 +77,9 @@ export function MonthlyBars({ monthTotals, onPress }: Props): ReactElement {
             x={centerX}
             y={BASELINE_Y - height - LABEL_GAP}
             fill={colors.accent}
-            fontSize={countFontSize}
+            fontSize={Math.min(FONT_SIZE, maxFontSize)}
           >
-            {abbreviateCount(itemCount)}
+            {countText}
           </Text>
         )}
         <Rect
