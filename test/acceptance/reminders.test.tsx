@@ -20,7 +20,7 @@ import {
 const TONIGHT = new Date('2026-06-15T20:00:00Z');
 
 const ONE_DUE_ITEM = {
-  items: [buildItem({ createdAt: getTimestampDaysAgo(100) })],
+  items: [buildItem({ createdAt: getTimestampDaysAgo(90) })],
   settings: { remindersEnabled: true },
 };
 

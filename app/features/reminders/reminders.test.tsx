@@ -61,12 +61,13 @@ describe('a tap on a reminder', () => {
 
   it('keeps an open editor and its draft, without a question', async () => {
     const { services } = await renderApp(REMINDERS_ON);
-    await pressButton('Add space');
-    await fillField('Name', 'Attic');
+    await pressButton(/^Closet/);
+    await pressButton('Add item');
+    await fillField('Name', 'Scarf');
 
     await flushUpdates(services.reminderScheduler.emitOpen);
 
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Attic');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Scarf');
     expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
   });
 

@@ -56,6 +56,15 @@ it('keeps the typed number when the save fails', async () => {
   expect(screen.getByLabelText('Number of days')).toHaveDisplayValue('45');
 });
 
+it('asks before discarding a typed number', async () => {
+  await openDaySetting(/^Review interval/);
+
+  await fillField('Number of days', '45');
+  await pressButton('Cancel');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 it('updates the due count when the review interval is shortened', async () => {
   await openDaySetting(/^Review interval/, {
     items: [buildItem({ createdAt: getTimestampDaysAgo(40) })],

@@ -18,6 +18,7 @@ import { DAY_SETTINGS, PRESET_LABELS } from '../daySettings';
 const RANGE_MESSAGE = `Enter a whole number from 1 to ${formatCount(MAX_DAY_SETTING)}.`;
 
 export function DaySettingScreen({
+  navigation,
   route,
 }: SettingsScreenProps<'DaySetting'>): ReactElement {
   const { settingName } = route.params;
@@ -53,6 +54,7 @@ export function DaySettingScreen({
     <ScreenScrollView>
       <ScreenHeader
         title={title}
+        left={<HeaderButton label="Cancel" onPress={navigation.goBack} />}
         right={<HeaderButton label="Save" isPrimary onPress={submitText} />}
       />
       <ListSection footer={description}>

@@ -2,14 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
+import { Button } from '@app/components/Button';
 import { IconTile } from '@app/components/IconTile';
 import { ListSection } from '@app/components/ListSection';
 import { ScreenScrollView } from '@app/components/ScreenScrollView';
+import type { SettingsScreenProps } from '@app/navigation/routeTypes';
 import { SWATCHES } from '@app/theme/theme';
 
 import { PrivacyTopic } from '../components/PrivacyTopic';
 
-export function PrivacyScreen(): ReactElement {
+export function PrivacyScreen({
+  navigation,
+}: SettingsScreenProps<'Privacy'>): ReactElement {
   return (
     <ScreenScrollView>
       <View style={styles.summary}>
@@ -42,6 +46,11 @@ export function PrivacyScreen(): ReactElement {
           text="When something goes wrong, a report goes to Sentry, our crash reporting service. It holds the kind of error, where in the app it happened, the app’s version and your phone’s model. If the app quits, it also holds a random installation ID and technical details about your phone. Names, memos and photos are never attached."
         />
       </ListSection>
+      <Button
+        label="Open Backup & Restore"
+        variant="secondary"
+        onPress={() => navigation.navigate('Backup')}
+      />
     </ScreenScrollView>
   );
 }

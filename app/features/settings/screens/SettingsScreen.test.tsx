@@ -103,6 +103,15 @@ it('says on the Privacy screen what leaves the phone', async () => {
   expect(screen.getByText(/Sentry.*random installation ID/)).toBeOnTheScreen();
 });
 
+it('opens Backup & Restore from the Privacy screen', async () => {
+  await renderSettings();
+  await pressButton('Privacy');
+
+  await pressButton('Open Backup & Restore');
+
+  expect(screen.getByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
+});
+
 describe('Clear organized items', () => {
   const keptItem = buildItem({ status: 'to_organize' });
   const items = [
