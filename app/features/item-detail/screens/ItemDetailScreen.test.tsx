@@ -43,7 +43,7 @@ describe('fields', () => {
 
     await pressButton('Space, Closet');
 
-    expect(screen.getByRole('heading', { name: 'Closet' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Quick add' })).toBeOnTheScreen();
   });
 
   it('changes the disposal method', async () => {
@@ -109,7 +109,7 @@ describe('deleting', () => {
 
     await answerDeletion('Delete');
 
-    expect(screen.getByRole('heading', { name: 'Items' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Add item' })).toBeOnTheScreen();
   });
 
   it('leaves no photo file', async () => {
