@@ -6,6 +6,9 @@ import { createStore } from '../store';
 import { selectUndoRecord, setUndoRecord } from '../undoSlice';
 import { backupApi } from './backup';
 
+// The store batches notifications on timers, which would outlive the test.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+
 it('drops the undo record on a restore', async () => {
   const items = [buildItem()];
   const context = await openTestContext({ items });
