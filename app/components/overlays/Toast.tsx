@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.section,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
-  message: { flex: 1, paddingHorizontal: 16, paddingVertical: 14 },
+  message: { flex: 1, minWidth: 0, paddingHorizontal: 16, paddingVertical: 14 },
   action: { justifyContent: 'center', paddingRight: 16 },
 });
