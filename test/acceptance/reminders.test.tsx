@@ -4,7 +4,7 @@ import { min } from 'date-fns/min';
 
 import { buildItem, CLOSET, getTimestampDaysAgo } from '@test/factories';
 import {
-  getReminderSwitch,
+  isReminderSwitchOn,
   setReminderSwitch,
   waitForReminderSync,
 } from '@test/reminderActions';
@@ -57,7 +57,7 @@ it('check 8: with permission denied, the toggle returns to off and a note explai
 
   await setReminderSwitch(true);
 
-  expect(getReminderSwitch()).not.toBeChecked();
+  expect(isReminderSwitchOn()).toBe(false);
   expect(screen.getByRole('alert')).toHaveTextContent(
     /^Notifications are off for Tuckaway/,
   );

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { getSettings } from '@app/db/repositories/settingsRepository';
 import { buildItem, getTimestampDaysAgo, NOW } from '@test/factories';
 import { createFakeServices } from '@test/fakes/createFakeServices';
-import { getReminderSwitch, setReminderSwitch } from '@test/reminderActions';
+import { isReminderSwitchOn, setReminderSwitch } from '@test/reminderActions';
 import { renderApp } from '@test/renderApp';
 import {
   fillField,
@@ -125,7 +125,7 @@ describe('the switch', () => {
 
     await setReminderSwitch(true);
 
-    expect(getReminderSwitch()).toBeChecked();
+    expect(isReminderSwitchOn()).toBe(true);
   });
 
   it('returns to off with a message when the permission request fails', async () => {
@@ -137,7 +137,7 @@ describe('the switch', () => {
 
     await setReminderSwitch(true);
 
-    expect(getReminderSwitch()).not.toBeChecked();
+    expect(isReminderSwitchOn()).toBe(false);
     expect(screen.getByRole('alert')).toHaveTextContent(
       /couldn’t turn reminders on/,
     );
@@ -149,7 +149,7 @@ describe('the switch', () => {
     await changeSystemPermission(services, 'denied');
     await openTab('Settings');
 
-    expect(getReminderSwitch()).not.toBeChecked();
+    expect(isReminderSwitchOn()).toBe(false);
     expect(screen.getByText(DENIED_NOTE)).toBeOnTheScreen();
   });
 

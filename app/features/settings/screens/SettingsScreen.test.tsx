@@ -4,7 +4,7 @@ import { findItem } from '@app/db/repositories/itemRepository';
 import { getSettings } from '@app/db/repositories/settingsRepository';
 import { SWATCHES } from '@app/theme/theme';
 import { buildItem, getTimestampDaysAgo, NOW } from '@test/factories';
-import { getReminderSwitch } from '@test/reminderActions';
+import { isReminderSwitchOn } from '@test/reminderActions';
 import { renderApp } from '@test/renderApp';
 import { setTimeZone } from '@test/setTimeZone';
 import { failNextCommit, type Seed } from '@test/testContext';
@@ -30,7 +30,7 @@ it('shows the defaults on a fresh install', async () => {
   await renderSettings();
 
   expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
-  expect(getReminderSwitch()).not.toBeChecked();
+  expect(isReminderSwitchOn()).toBe(false);
   expect(getButton('Time of day, 8:00 PM')).toBeOnTheScreen();
   expect(getButton('Review interval, 90 days')).toBeOnTheScreen();
   expect(getButton('Unused after, 180 days')).toBeOnTheScreen();
