@@ -51,6 +51,6 @@ export type ItemList = {
   hasAnyItem: boolean;
   /** Disregards `filter.status`, so each count is what selecting that status would list. */
   statusCounts: StatusCounts;
-  /** The id of every match. Empty unless `hasMatchingIds` was requested. */
-  matchingIds: string[];
+  /** The id of every match. Null unless `hasMatchingIds` was requested. */
+  matchingIds: string[] | null;
 };

@@ -32,7 +32,7 @@ export async function getItemList(
     statusCounts,
     matchingIds: hasMatchingIds
       ? await listMatchingItemIds(database, filter)
-      : [],
+      : null,
   };
 }
 

@@ -53,18 +53,20 @@ export function ItemListControls({
         >
           {pluralize(matchCount, 'item')}
         </AppText>
-        <SpaceFilterButton
-          spaces={spaces}
-          spaceId={filter.spaceId}
-          onChange={spaceId => onChangeFilter({ ...filter, spaceId })}
-        />
-        <DropdownButton
-          label="Sort"
-          value={SORT_LABELS[order.sort]}
-          onPress={() =>
-            dialogPresenter.showMenu(createOrderMenu(order, onChangeOrder))
-          }
-        />
+        <View style={styles.dropdowns}>
+          <SpaceFilterButton
+            spaces={spaces}
+            spaceId={filter.spaceId}
+            onChange={spaceId => onChangeFilter({ ...filter, spaceId })}
+          />
+          <DropdownButton
+            label="Sort"
+            value={SORT_LABELS[order.sort]}
+            onPress={() =>
+              dialogPresenter.showMenu(createOrderMenu(order, onChangeOrder))
+            }
+          />
+        </View>
       </View>
     </View>
   );
@@ -80,4 +82,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
   },
   count: { flexGrow: 1 },
+  dropdowns: { flexDirection: 'row', gap: 12, maxWidth: '100%' },
 });

@@ -54,7 +54,11 @@ export const ItemRow = memo(function ItemRow({
         style={styles.photo}
       />
       <View style={styles.body}>
-        {!isFirst && <Separator />}
+        {!isFirst && (
+          <View style={styles.separator}>
+            <Separator />
+          </View>
+        )}
         <View style={styles.content}>
           <View style={styles.texts}>
             <AppText weight="medium" numberOfLines={2}>
@@ -101,6 +105,8 @@ const styles = StyleSheet.create({
   },
   photo: { width: 52, height: 52, borderRadius: RADIUS.photo },
   body: { flex: 1 },
+  // Out of the flow: FlashList ignores a hairline change in a recycled row's height.
+  separator: { position: 'absolute', top: 0, left: 0, right: 0 },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -38,7 +38,10 @@ export const ItemTile = memo(function ItemTile({
             ]}
           />
         )}
-        {isChecked !== undefined && (
+        {isChecked === false && (
+          <View style={[styles.badge, styles.checkBadge, styles.emptyCheck]} />
+        )}
+        {isChecked && (
           <View style={[badgeStyle, styles.checkBadge]}>
             <CheckIndicator isChecked={isChecked} />
           </View>
@@ -75,6 +78,12 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   checkBadge: { left: 6 },
+  // Fixed colors, because it lies on a photo in both themes.
+  emptyCheck: {
+    borderWidth: 2,
+    borderColor: 'white',
+    backgroundColor: 'rgba(0, 0, 0, 0.25)',
+  },
   statusBadge: { right: 6 },
   name: { paddingHorizontal: 2 },
 });

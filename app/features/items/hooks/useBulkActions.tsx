@@ -40,12 +40,9 @@ export function useBulkActions(
         return false;
       }
       const { space, containerName } = choice;
-      const targetName = containerName
-        ? `${containerName} in ${space.name}`
-        : space.name;
       return reportUpdate(
         moveItems({ itemIds, target: { spaceId: space.id, containerName } }),
-        `${subject} moved to ${targetName}`,
+        `${subject} moved to ${containerName || space.name}`,
       );
     },
 

@@ -3,7 +3,9 @@ import { useMemo } from 'react';
 
 import type { ItemFilter } from '@app/domain/itemFilter';
 import type { ItemList, ItemOrder } from '@app/domain/itemList';
+import { useAppStore } from '@app/hooks/useAppStore';
 import { useRowLimit } from '@app/hooks/useRowLimit';
+import { api } from '@app/redux/api';
 import { useGetItemListQuery } from '@app/redux/endpoints/itemLists';
 
 import { type ItemSelection, useItemSelection } from './useItemSelection';
@@ -17,6 +19,7 @@ export type ItemListQuery = {
   /** The checked items that match the filter. Actions apply only to these. */
   selectedIds: string[];
   isError: boolean;
+  /** Also retries the screen's other item queries, which can fail together with the list. */
   refetch(): void;
   loadMoreItems(): void;
 };
@@ -25,23 +28,22 @@ export function useItemList(
   filter: ItemFilter,
   order: ItemOrder,
 ): ItemListQuery {
+  const { dispatch } = useAppStore();
   const isFocused = useIsFocused();
   const selection = useItemSelection();
   const { isSelecting, checkedIds } = selection;
   const listKey = JSON.stringify([filter, order]);
   const { rowLimit, loadMoreRows } = useRowLimit(listKey);
-  const {
-    data: list,
-    isError,
-    refetch,
-  } = useGetItemListQuery(
+  const { data: list, isError } = useGetItemListQuery(
     { filter, order, rowLimit, hasMatchingIds: isSelecting },
     { skip: !isFocused },
   );
-  const selectedIds = useMemo(
-    () => list?.matchingIds.filter(itemId => checkedIds?.has(itemId)) ?? [],
-    [list, checkedIds],
-  );
+  const selectedIds = useMemo(() => {
+    // The loaded rows stand in until matchingIds arrives.
+    const listedIds =
+      list?.matchingIds ?? list?.items.map(item => item.id) ?? [];
+    return listedIds.filter(itemId => checkedIds?.has(itemId));
+  }, [list, checkedIds]);
   return {
     list,
     listKey,
@@ -49,7 +51,7 @@ export function useItemList(
     // After an error, `list` can belong to an earlier filter.
     selectedIds: isError ? [] : selectedIds,
     isError,
-    refetch,
+    refetch: () => dispatch(api.util.invalidateTags(['Item'])),
     loadMoreItems: () => loadMoreRows(list?.items.length ?? 0),
   };
 }

@@ -65,7 +65,7 @@ export function ItemsScreen({
           <EmptyState
             illustration={<IconCircle icon="archive-plus-outline" />}
             title="No items yet"
-            message="Everything you add shows up here, so you can find it without opening a single box."
+            message="Everything you add shows up here, ready to search and sort."
             action={{
               label: 'Add your first item',
               icon: 'plus',
