@@ -30,11 +30,16 @@ export const initialSchema: string[] = [
     unreviewedSince TEXT AS (coalesce(lastReviewedAt, createdAt)) STORED
   ) STRICT`,
 
-  // One index per sort. The trailing columns let filters skip table lookups.
+  // Two indexes per sort: over every space, and within one. The trailing columns
+  // let filters skip table lookups.
   'CREATE INDEX items_by_creation ON items (createdAt, id, status, spaceId)',
   'CREATE INDEX items_by_name ON items (nameKey, id, status, spaceId)',
   'CREATE INDEX items_by_purchase_date ON items (purchaseDate, id, status, spaceId)',
   'CREATE INDEX items_by_last_use ON items (unusedSince, id, status, spaceId)',
+  'CREATE INDEX space_items_by_creation ON items (spaceId, createdAt, id, status)',
+  'CREATE INDEX space_items_by_name ON items (spaceId, nameKey, id, status)',
+  'CREATE INDEX space_items_by_purchase_date ON items (spaceId, purchaseDate, id, status)',
+  'CREATE INDEX space_items_by_last_use ON items (spaceId, unusedSince, id, status)',
 
   'CREATE INDEX items_by_space ON items (spaceId, status)',
   `CREATE INDEX items_with_cover_photo ON items (spaceId, createdAt, id)

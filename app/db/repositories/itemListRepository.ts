@@ -31,19 +31,29 @@ const STATUS_COUNT_COLUMNS = joinColumns(
   ),
 );
 
-const SORTS: Record<ItemSort, { index: SqlStatement; terms: SqlStatement }> = {
+const SORTS: Record<
+  ItemSort,
+  { index: SqlStatement; spaceIndex: SqlStatement; terms: SqlStatement }
+> = {
   newest: {
     index: sql`items_by_creation`,
+    spaceIndex: sql`space_items_by_creation`,
     terms: sql`createdAt DESC, id DESC`,
   },
-  name: { index: sql`items_by_name`, terms: sql`nameKey, id` },
+  name: {
+    index: sql`items_by_name`,
+    spaceIndex: sql`space_items_by_name`,
+    terms: sql`nameKey, id`,
+  },
   // NULL is the smallest value, so missing dates come last.
   purchase_date: {
     index: sql`items_by_purchase_date`,
+    spaceIndex: sql`space_items_by_purchase_date`,
     terms: sql`purchaseDate DESC, id DESC`,
   },
   longest_unused: {
     index: sql`items_by_last_use`,
+    spaceIndex: sql`space_items_by_last_use`,
     terms: sql`unusedSince, id`,
   },
 };
@@ -79,7 +89,8 @@ function buildIndexClause(filter: ItemFilter, sort: ItemSort): SqlStatement {
   if (parseSearchTerms(filter.searchText).length > 0) {
     return sql`NOT INDEXED`;
   }
-  return sql`INDEXED BY ${SORTS[sort].index}`;
+  const { index, spaceIndex } = SORTS[sort];
+  return sql`INDEXED BY ${filter.spaceId === null ? index : spaceIndex}`;
 }
 
 function listSortedItems(

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import {
   buildItem,
@@ -142,10 +142,10 @@ it('groups by status, with a heading for each status that has items', async () =
   await pressButton('Sort: Newest');
   await pressButton('Group by status');
 
-  const headings = screen
+  const headings = within(screen.getByTestId('item-list'))
     .getAllByRole('heading')
     .map(heading => heading.props.children);
-  expect(headings.sort()).toEqual(['Items', 'Keepsake', 'Stored']);
+  expect(headings.sort()).toEqual(['Keepsake', 'Stored']);
   expect(getListedNames()).toEqual(['Étagère', 'Coat', 'Scarf']);
 });
 
