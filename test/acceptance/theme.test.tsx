@@ -31,9 +31,9 @@ it.each(['Spaces', 'Items', 'Review', 'Stats', 'Settings'] as const)(
 
     await openTab(tabLabel);
 
-    expect(screen.getByRole('heading', { name: tabLabel })).toHaveStyle(
-      DARK_THEME_TEXT_STYLE,
-    );
+    // On Android, a hidden native header also renders the title.
+    const [heading] = screen.getAllByRole('heading', { name: tabLabel });
+    expect(heading).toHaveStyle(DARK_THEME_TEXT_STYLE);
   },
 );
 
