@@ -24,6 +24,13 @@ export class NewerDatabaseError extends Error {
   }
 }
 
+export class CorruptDatabaseError extends Error {
+  constructor(checkResult: string) {
+    super(`Invalid quick_check result "${checkResult}": expected "ok"`);
+    this.name = 'CorruptDatabaseError';
+  }
+}
+
 export class InsufficientStorageError extends Error {
   readonly missingByteCount: number;
 
@@ -45,6 +52,9 @@ const CORRUPT_DATABASE_PATTERN =
 function getErrorCode(error: unknown): OperationError['code'] {
   if (error instanceof NewerDatabaseError) {
     return 'newer_database';
+  }
+  if (error instanceof CorruptDatabaseError) {
+    return 'corrupt_database';
   }
   if (error instanceof BackupError) {
     return error.code;

@@ -1,4 +1,5 @@
 import { createId } from '@app/domain/id';
+import { PHOTO_DIRECTORY_NAME } from '@app/domain/photoPath';
 import type { FileStorage } from '@app/services/FileStorage';
 
 import { getPhotoDirectory } from '../writes/photoFiles';
@@ -71,5 +72,20 @@ export async function rollBackQuarantine(
       }
     }
     await fileStorage.deletePath(movingDirectory);
+  }
+}
+
+/** Moves the photos of a lost database, if there are any, to where no cleanup deletes them. */
+export async function quarantinePhotos(
+  fileStorage: FileStorage,
+): Promise<void> {
+  const photoDirectory = getPhotoDirectory(fileStorage);
+  if (await fileStorage.hasPath(photoDirectory)) {
+    const outputDirectory = getQuarantinePath(fileStorage, createId());
+    await fileStorage.createDirectory(outputDirectory);
+    await fileStorage.movePath(
+      photoDirectory,
+      `${outputDirectory}/${PHOTO_DIRECTORY_NAME}`,
+    );
   }
 }

@@ -3,6 +3,7 @@ import { createPhotoPath, resolvePhotoPath } from '@app/domain/photoPath';
 import type { ProgressListener } from '@app/services/fileTransferServices';
 import type { SqlStatement } from '@app/services/SqlDatabase';
 
+import { assertDatabaseIntegrity } from '../assertDatabaseIntegrity';
 import type { DataContext } from '../DataContext';
 import {
   buildDatasetDeletes,
@@ -46,6 +47,8 @@ export async function restoreBackup(
   { backup, onProgress }: RestoreOptions,
 ): Promise<void> {
   const { database, fileStorage } = context;
+  // A corrupt database is quarantined by `restoreIntoNewDatabase`, never overwritten.
+  await assertDatabaseIntegrity(database);
   const oldPhotoPaths = [
     ...(await listItemPhotoPaths(database)),
     ...(await listDraftPhotoPaths(database)),

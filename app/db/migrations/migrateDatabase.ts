@@ -9,8 +9,13 @@ import { lastBackup } from './003-lastBackup';
 /** `user_version` counts the applied entries. A released entry never changes. */
 export const MIGRATIONS: string[][] = [initialSchema, itemDetails, lastBackup];
 
-/** Applies the pending migrations in one transaction, and returns the previous version. */
-export async function migrateDatabase(database: SqlDatabase): Promise<number> {
+export async function isEmptyDatabase(database: SqlDatabase): Promise<boolean> {
+  const query = { sql: 'SELECT count(*) FROM sqlite_schema' };
+  return (await queryNumber(database, query)) === 0;
+}
+
+/** Applies the pending migrations in one transaction. */
+export async function migrateDatabase(database: SqlDatabase): Promise<void> {
   const version = await queryNumber(database, { sql: 'PRAGMA user_version' });
   if (version > MIGRATIONS.length) {
     throw new NewerDatabaseError(version, MIGRATIONS.length);
@@ -22,5 +27,4 @@ export async function migrateDatabase(database: SqlDatabase): Promise<number> {
     ];
     await database.executeBatch(statements.map(sql => ({ sql })));
   }
-  return version;
 }

@@ -7,6 +7,7 @@ import {
 import type { FileStorage } from '@app/services/FileStorage';
 import type { ResizeOptions } from '@app/services/photoServices';
 
+import { assertDatabaseIntegrity } from '../assertDatabaseIntegrity';
 import type { DataContext, DataServices } from '../DataContext';
 import { listDraftPhotoPaths } from '../repositories/draftRepository';
 import { listItemPhotoPaths } from '../repositories/itemRepository';
@@ -93,10 +94,6 @@ export async function copyPhoto(
 /** Deletes the photo files that no item or draft references, as an interrupted write leaves. */
 export async function deleteOrphanPhotos(context: DataContext): Promise<void> {
   const { database, fileStorage } = context;
-  // Photos beside a new database belong to a lost one, which the user may still recover.
-  if (context.isNewDatabase) {
-    return;
-  }
   const fileNames = await fileStorage.listDirectory(
     getPhotoDirectory(fileStorage),
   );
@@ -107,5 +104,8 @@ export async function deleteOrphanPhotos(context: DataContext): Promise<void> {
   const orphanPaths = fileNames
     .map(fileName => `${PHOTO_DIRECTORY_NAME}/${fileName}`)
     .filter(path => !referencedPaths.has(path) && isPhotoPath(path));
-  await deletePhotos(context, orphanPaths);
+  if (orphanPaths.length > 0) {
+    await assertDatabaseIntegrity(database);
+    await deletePhotos(context, orphanPaths);
+  }
 }
