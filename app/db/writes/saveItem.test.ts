@@ -75,5 +75,5 @@ it('rejects a spaceId that does not exist', async () => {
 
   await expect(
     saveItem(context, { itemId: 'item', fields: ITEM_FIELDS }),
-  ).rejects.toThrow('FOREIGN KEY');
+  ).rejects.toMatchObject({ fieldErrors: { spaceId: 'required' } });
 });

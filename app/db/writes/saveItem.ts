@@ -5,6 +5,7 @@ import {
   createItem,
   type ItemTransition,
 } from '@app/domain/itemTransitions';
+import { ValidationError } from '@app/domain/validation';
 
 import type { DataContext } from '../DataContext';
 import { buildDraftsDelete, findDraft } from '../repositories/draftRepository';
@@ -13,6 +14,7 @@ import {
   buildTransitionStatements,
   findItem,
 } from '../repositories/itemRepository';
+import { listSpaces } from '../repositories/spaceRepository';
 import { copyPhoto, deletePhotos } from './photoFiles';
 
 /**
@@ -35,6 +37,11 @@ export async function saveItem(
     fields,
     storedDate > today ? storedDate : today,
   );
+  // A draft can outlive the space that its form names.
+  const spaces = await listSpaces(database);
+  if (!spaces.some(space => space.id === validFields.spaceId)) {
+    throw new ValidationError({ spaceId: 'required' });
+  }
 
   const ownedPhotoPaths = [
     storedItem?.photoPath ?? null,

@@ -4,18 +4,16 @@ import {
   markItemsUsed,
   markItemsUsedAndReviewed,
   moveItems,
-  revertUpdate,
   setDisposalMethod,
 } from '@app/db/writes/itemUpdates';
 
 import { api } from '../api';
 import {
   defineAuxiliaryWrite,
+  defineRead,
   defineUndoableWrite,
-  defineWrite,
 } from '../queryFunctions';
-import type { RootState } from '../store';
-import { selectUndoRecord } from '../undoSlice';
+import { completeDisposal, undoLatestUpdate } from '../undoOperations';
 
 export const itemUpdatesApi = api.injectEndpoints({
   endpoints: build => ({
@@ -43,20 +41,15 @@ export const itemUpdatesApi = api.injectEndpoints({
       queryFn: defineUndoableWrite(setDisposalMethod),
       invalidatesTags: ['Item'],
     }),
-    // Completes the preceding status change, so one Undo reverts both.
     completeDisposal: build.mutation({
-      queryFn: defineAuxiliaryWrite(setDisposalMethod),
+      queryFn: defineAuxiliaryWrite(completeDisposal),
       invalidatesTags: ['Item'],
     }),
-    // Returns the record that it reverted.
     undoLatestUpdate: build.mutation({
-      queryFn: defineWrite(async (context, _argument, { getState }) => {
-        const record = selectUndoRecord(getState() as RootState);
-        if (record) {
-          await revertUpdate(context, record);
-        }
-        return record;
-      }),
+      // undoLatestUpdate enters the write queue itself.
+      queryFn: defineRead((context, _argument, queryApi) =>
+        undoLatestUpdate(context, queryApi),
+      ),
       invalidatesTags: ['Item'],
     }),
   }),

@@ -10,7 +10,10 @@ import {
 } from '@app/domain/photoBatch';
 import type { Space } from '@app/domain/space';
 import { useDiscardGuard } from '@app/hooks/useDiscardGuard';
-import { useWriteErrorToast } from '@app/hooks/useWriteErrorToast';
+import {
+  describeWriteError,
+  useWriteErrorToast,
+} from '@app/hooks/useWriteErrorToast';
 import { useSaveItemMutation } from '@app/redux/endpoints/items';
 
 import { createDiscardConfirmation, describeSavedBatch } from '../messages';
@@ -51,7 +54,11 @@ export function useBatchSaves({
 
   function discardBatch(): Promise<void> {
     isDiscardedRef.current = true;
-    return imports.discardPhotos(unnamedPhotos.map(photo => photo.id));
+    return imports.discardPhotos(
+      unnamedPhotos.map(photo => photo.id),
+      // The screen closes next, and its own toast with it.
+      error => showRootToast({ message: describeWriteError(error) }),
+    );
   }
 
   const closeScreen = useDiscardGuard(

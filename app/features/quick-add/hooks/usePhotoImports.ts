@@ -22,8 +22,11 @@ export type PhotoImports = {
   addPhoto(sourcePath: Promise<string>): void;
   /** Resolves to the `photoPath`, or to null if the photo failed or was discarded. */
   waitForImport(photo: BatchPhoto): Promise<string | null>;
-  /** Deletes the drafts and files of the photos, at any stage of their import. */
-  discardPhotos(ids: string[]): Promise<void>;
+  /** Deletes the drafts and files of the photos, at any stage of their import. `onError` defaults to a toast. */
+  discardPhotos(
+    ids: string[],
+    onError?: (error: ImportError) => void,
+  ): Promise<void>;
 };
 
 export function usePhotoImports(
@@ -85,12 +88,15 @@ export function usePhotoImports(
     return discardedIds.has(photo.id) ? null : photoPath;
   }
 
-  async function discardPhotos(ids: string[]): Promise<void> {
+  async function discardPhotos(
+    ids: string[],
+    onError = showWriteError,
+  ): Promise<void> {
     ids.forEach(id => discardedIds.add(id));
     // The write queue runs this after the import in progress, so it deletes that draft too.
     const { error } = await deleteDrafts(ids);
     if (error) {
-      showWriteError(error);
+      onError(error);
     }
   }
 
