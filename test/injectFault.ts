@@ -2,7 +2,7 @@
 export type FaultKind = 'full disk' | 'kill';
 
 /**
- * Runs `scenario` once for each file, archive and database call that it makes
+ * Runs `scenario` once for each file, image, archive and database call that it makes
  * through `injectFault(services)`, with that call failing.
  */
 export async function forEachFault(
@@ -40,6 +40,7 @@ export async function forEachFault(
       ...services,
       database: wrapService(services.database),
       fileStorage: wrapService(services.fileStorage),
+      imageResizer: wrapService(services.imageResizer),
       zipArchiver: wrapService(services.zipArchiver),
       openDatabase: wrapFunction(() =>
         services.openDatabase().then(wrapService),

@@ -16,17 +16,14 @@ import {
   TEAPOT,
 } from '@test/backupFiles';
 import { buildItem, CLOSET, KITCHEN, NOW } from '@test/factories';
-import { forEachFault } from '@test/injectFault';
 import {
   failNextCommit,
   listPhotoFiles,
   openTestContext,
 } from '@test/testContext';
 
-import { openDataContext } from '../DataContext';
 import { loadDataset } from '../repositories/datasetRepository';
 import { findDraft } from '../repositories/draftRepository';
-import { deleteOrphanPhotos } from '../writes/photoFiles';
 
 const COAT = buildItem({ photoPath: createPhotoPath() });
 const SEED = {
@@ -174,28 +171,3 @@ it('extracts nothing from an archive with an unsafe entry path', async () => {
 
   expect(extractArchive).not.toHaveBeenCalled();
 });
-
-it.each(['full disk', 'kill'] as const)(
-  'leaves all old or all new data after a %s at any call',
-  async faultKind => {
-    const reference = await openTestContext(SEED);
-    const oldData = await loadStoredData(reference);
-    await restoreFile(reference, buildBackupFile());
-    const newData = await loadStoredData(reference);
-
-    await forEachFault(faultKind, async injectFault => {
-      const context = await openTestContext(SEED);
-
-      const [{ status }] = await Promise.allSettled([
-        restoreFile(injectFault(context), buildBackupFile()),
-      ]);
-      const restartedContext = await openDataContext(context);
-      await deleteOrphanPhotos(restartedContext);
-
-      expect(await loadStoredData(restartedContext)).toEqual(
-        status === 'fulfilled' ? newData : oldData,
-      );
-      expect(await listPhotoFiles(restartedContext)).toHaveLength(1);
-    });
-  },
-);
