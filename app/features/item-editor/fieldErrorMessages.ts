@@ -1,4 +1,3 @@
-import { formatCount } from '@app/domain/formatting';
 import {
   MAX_CONTAINER_NAME_LENGTH,
   MAX_ITEM_NAME_LENGTH,
@@ -6,6 +5,10 @@ import {
   MAX_QUANTITY,
 } from '@app/domain/item';
 import type { FieldErrors, ValidationCode } from '@app/domain/validation';
+import {
+  describeIntegerRange,
+  describeLengthLimit,
+} from '@app/domain/validationMessages';
 
 /** The fields that can hold an invalid value, in screen order. */
 const FIELD_NAMES = [
@@ -33,18 +36,18 @@ export function getErrorMessage(
   switch (fieldName) {
     case 'name':
       return code === 'too_long'
-        ? `Keep the name to ${MAX_ITEM_NAME_LENGTH} characters or fewer.`
+        ? describeLengthLimit('the name', MAX_ITEM_NAME_LENGTH)
         : 'Give this item a name.';
     case 'spaceId':
       return 'Create a space to keep this item in.';
     case 'purchaseDate':
       return 'The purchase date can’t be later than today.';
     case 'memo':
-      return `Keep the memo to ${formatCount(MAX_MEMO_LENGTH)} characters or fewer.`;
+      return describeLengthLimit('the memo', MAX_MEMO_LENGTH);
     case 'containerName':
-      return `Keep this to ${MAX_CONTAINER_NAME_LENGTH} characters or fewer.`;
+      return describeLengthLimit('this', MAX_CONTAINER_NAME_LENGTH);
     case 'quantity':
-      return `Enter a whole number from 1 to ${formatCount(MAX_QUANTITY)}.`;
+      return describeIntegerRange(MAX_QUANTITY);
     case 'unitPrice':
       return 'Enter a price like 16.55 or 1249.';
   }

@@ -6,13 +6,14 @@ import { ListSection } from '@app/components/ListSection';
 import { TextFieldRow } from '@app/components/TextFieldRow';
 import { filterContainerNames } from '@app/domain/containerSuggestions';
 import { itemFieldsSchema, MAX_CONTAINER_NAME_LENGTH } from '@app/domain/item';
+import { describeLengthLimit } from '@app/domain/validationMessages';
 import { useListContainerNamesQuery } from '@app/redux/endpoints/items';
 import { useTheme } from '@app/theme/ThemeProvider';
 
 import { CONTAINER_ICON } from '../containerIcon';
 
 const MAX_SUGGESTION_COUNT = 50;
-const TOO_LONG_MESSAGE = `Keep this to ${MAX_CONTAINER_NAME_LENGTH} characters or fewer.`;
+const TOO_LONG_MESSAGE = describeLengthLimit('this', MAX_CONTAINER_NAME_LENGTH);
 
 type Props = {
   spaceId: string;

@@ -6,6 +6,7 @@ import { Button } from '@app/components/Button';
 import { FieldError } from '@app/components/FieldError';
 import { itemFieldsSchema, MAX_ITEM_NAME_LENGTH } from '@app/domain/item';
 import type { BatchPhoto } from '@app/domain/photoBatch';
+import { describeLengthLimit } from '@app/domain/validationMessages';
 import { RADIUS, SPACING } from '@app/theme/theme';
 import { useTheme } from '@app/theme/ThemeProvider';
 
@@ -77,7 +78,7 @@ export function NameField({
       )}
       {errorCode === 'too_long' && (
         <FieldError
-          message={`Keep the name to ${MAX_ITEM_NAME_LENGTH} characters or fewer.`}
+          message={describeLengthLimit('the name', MAX_ITEM_NAME_LENGTH)}
         />
       )}
     </>

@@ -6,8 +6,9 @@ import { ListSection } from '@app/components/ListSection';
 import { ScreenHeader } from '@app/components/ScreenHeader';
 import { ScreenScrollView } from '@app/components/ScreenScrollView';
 import { TextFieldRow } from '@app/components/TextFieldRow';
-import { formatCount, pluralize } from '@app/domain/formatting';
+import { pluralize } from '@app/domain/formatting';
 import { MAX_DAY_SETTING, parseDaySetting } from '@app/domain/settings';
+import { describeIntegerRange } from '@app/domain/validationMessages';
 import { useDiscardGuard } from '@app/hooks/useDiscardGuard';
 import { useSaveSettings } from '@app/hooks/useSaveSettings';
 import { useSettings } from '@app/hooks/useSettings';
@@ -15,7 +16,7 @@ import type { SettingsScreenProps } from '@app/navigation/routeTypes';
 
 import { DAY_SETTINGS, PRESET_LABELS } from '../daySettings';
 
-const RANGE_MESSAGE = `Enter a whole number from 1 to ${formatCount(MAX_DAY_SETTING)}.`;
+const RANGE_MESSAGE = describeIntegerRange(MAX_DAY_SETTING);
 
 export function DaySettingScreen({
   navigation,

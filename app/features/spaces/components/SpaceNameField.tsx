@@ -7,6 +7,7 @@ import { IconTile } from '@app/components/IconTile';
 import { ListSection } from '@app/components/ListSection';
 import { MAX_SPACE_NAME_LENGTH, type SpaceFields } from '@app/domain/space';
 import type { ValidationCode } from '@app/domain/validation';
+import { describeLengthLimit } from '@app/domain/validationMessages';
 import { RADIUS, SPACING } from '@app/theme/theme';
 import { useTheme } from '@app/theme/ThemeProvider';
 import { FONT_FAMILIES } from '@app/theme/typography';
@@ -16,7 +17,7 @@ function getErrorMessage(errorCode: ValidationCode): string {
     case 'duplicate_name':
       return 'That name is already used by another space.';
     case 'too_long':
-      return `Keep the name to ${MAX_SPACE_NAME_LENGTH} characters or fewer.`;
+      return describeLengthLimit('the name', MAX_SPACE_NAME_LENGTH);
     default:
       return 'Give this space a name.';
   }
