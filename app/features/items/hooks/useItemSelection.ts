@@ -1,6 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
+
+import { useBackButton } from '@app/components/overlays/useBackButton';
 
 export type ItemSelection = {
   isSelecting: boolean;
@@ -41,19 +43,7 @@ export function useItemSelection(): ItemSelection {
     }
   }, [isSelecting]);
 
-  useEffect(() => {
-    if (!isSelecting || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        endSelection();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isSelecting, endSelection]);
+  useBackButton(isSelecting ? endSelection : null);
 
   return {
     isSelecting,
