@@ -1,6 +1,12 @@
+import type { SerializedError } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 
 import type { OperationError } from '@app/domain/operationError';
+
+/** RTK Query adds `SerializedError` to the error type of every endpoint. */
+export type EndpointError = OperationError | SerializedError;
+
+export type MutationResult = { error?: EndpointError };
 
 export const ALL_TAGS = [
   'Space',

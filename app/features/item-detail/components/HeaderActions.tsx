@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 
 import { HeaderButton } from '@app/components/HeaderButton';
 import { IconButton } from '@app/components/IconButton';
-import { useOverlays } from '@app/components/overlays/OverlayContext';
 import { createId } from '@app/domain/id';
 import type { Item } from '@app/domain/item';
-import { useWriteErrorToast } from '@app/hooks/useWriteErrorToast';
+import { useConfirmedDelete } from '@app/hooks/useConfirmedDelete';
 import type { RootNavigation } from '@app/navigation/routeTypes';
 import { useDeleteItemsMutation } from '@app/redux/endpoints/items';
 import { useServices } from '@app/services/ServicesContext';
@@ -16,8 +15,7 @@ type Props = { item: Item };
 export function HeaderActions({ item }: Props): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const { dialogPresenter } = useServices();
-  const { showToast } = useOverlays();
-  const showWriteError = useWriteErrorToast();
+  const confirmAndDelete = useConfirmedDelete();
   const [deleteItems] = useDeleteItemsMutation();
 
   function duplicateItem(): void {
@@ -28,21 +26,13 @@ export function HeaderActions({ item }: Props): ReactElement {
   }
 
   async function deleteItem(): Promise<void> {
-    const isConfirmed = await dialogPresenter.requestConfirmation({
-      title: `Delete “${item.name}”?`,
+    const isDeleted = await confirmAndDelete({
+      subject: `“${item.name}”`,
       message: `Its ${item.photoPath ? 'photo and history' : 'history'} will be deleted too. This can’t be undone.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
+      runDelete: () => deleteItems([item.id]),
     });
-    if (!isConfirmed) {
-      return;
-    }
-    const { error } = await deleteItems([item.id]);
-    if (error) {
-      showWriteError(error);
-    } else {
+    if (isDeleted) {
       navigation.goBack();
-      showToast({ message: `“${item.name}” deleted` });
     }
   }
 

@@ -2,14 +2,13 @@ import { useOverlays } from '@app/components/overlays/OverlayContext';
 import { StatusSheet } from '@app/components/StatusSheet';
 import { pluralize } from '@app/domain/formatting';
 import type { ItemStatus } from '@app/domain/status';
+import { useConfirmedDelete } from '@app/hooks/useConfirmedDelete';
 import { useItemUpdates } from '@app/hooks/useItemUpdates';
-import { useWriteErrorToast } from '@app/hooks/useWriteErrorToast';
 import { useDeleteItemsMutation } from '@app/redux/endpoints/items';
 import {
   useMarkItemsUsedMutation,
   useMoveItemsMutation,
 } from '@app/redux/endpoints/itemUpdates';
-import { useServices } from '@app/services/ServicesContext';
 
 import { type MoveChoice, MoveSheet } from '../components/MoveSheet';
 import { useShareItems } from './useShareItems';
@@ -21,10 +20,9 @@ export type BulkActionName =
 export function useBulkActions(
   itemIds: string[],
 ): Record<BulkActionName, () => Promise<boolean>> {
-  const { dialogPresenter } = useServices();
-  const { showSheet, showToast } = useOverlays();
+  const { showSheet } = useOverlays();
   const { reportUpdate, changeStatus } = useItemUpdates();
-  const showWriteError = useWriteErrorToast();
+  const confirmAndDelete = useConfirmedDelete();
   const shareItems = useShareItems();
   const [moveItems] = useMoveItemsMutation();
   const [markItemsUsed] = useMarkItemsUsedMutation();
@@ -61,23 +59,11 @@ export function useBulkActions(
       return false;
     },
 
-    deleteItems: async () => {
-      const isConfirmed = await dialogPresenter.requestConfirmation({
-        title: `Delete ${subject}?`,
+    deleteItems: () =>
+      confirmAndDelete({
+        subject,
         message: 'Photos and history are deleted too. This can’t be undone.',
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      });
-      if (!isConfirmed) {
-        return false;
-      }
-      const { error } = await deleteItems(itemIds);
-      if (error) {
-        showWriteError(error);
-        return false;
-      }
-      showToast({ message: `${subject} deleted` });
-      return true;
-    },
+        runDelete: () => deleteItems(itemIds),
+      }),
   };
 }

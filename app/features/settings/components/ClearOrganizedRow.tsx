@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 
 import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
-import { useOverlays } from '@app/components/overlays/OverlayContext';
 import { formatCount, pluralize } from '@app/domain/formatting';
-import { useWriteErrorToast } from '@app/hooks/useWriteErrorToast';
+import { mergeStatusCounts } from '@app/domain/stats';
+import { useConfirmedDelete } from '@app/hooks/useConfirmedDelete';
 import { useClearOrganizedItemsMutation } from '@app/redux/endpoints/items';
 import { useListSpaceSummariesQuery } from '@app/redux/endpoints/spaces';
-import { useServices } from '@app/services/ServicesContext';
 import { SWATCHES } from '@app/theme/theme';
 
 /** Undefined until the count has loaded. */
@@ -17,34 +16,21 @@ function useOrganizedCount(): number | undefined {
   const { data: spaces } = useListSpaceSummariesQuery(undefined, {
     skip: !isFocused,
   });
-  return spaces?.reduce((sum, space) => sum + space.statusCounts.organized, 0);
+  return spaces && mergeStatusCounts(spaces).organized;
 }
 
 export function ClearOrganizedRow(): ReactElement {
-  const { dialogPresenter } = useServices();
-  const { showToast } = useOverlays();
-  const showWriteError = useWriteErrorToast();
+  const confirmAndDelete = useConfirmedDelete();
   const organizedCount = useOrganizedCount();
   const [clearOrganizedItems, { isLoading }] = useClearOrganizedItemsMutation();
 
   async function confirmAndClear(): Promise<void> {
-    const countText = pluralize(organizedCount ?? 0, 'organized item');
-    const isConfirmed = await dialogPresenter.requestConfirmation({
-      title: `Delete ${countText}?`,
+    await confirmAndDelete({
+      subject: pluralize(organizedCount ?? 0, 'organized item'),
       message:
         'Photos and history are deleted too, and this can’t be undone. Stats still counts what you’ve let go each month.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
+      runDelete: clearOrganizedItems,
     });
-    if (!isConfirmed) {
-      return;
-    }
-    const { error } = await clearOrganizedItems();
-    if (error) {
-      showWriteError(error);
-    } else {
-      showToast({ message: `${countText} deleted` });
-    }
   }
 
   return (
