@@ -1,5 +1,6 @@
 import { STATUS_LABELS } from '@app/constants/statusLabels';
 import type { ItemStatus } from '@app/domain/status';
+import type { EndpointError, MutationResult } from '@app/redux/api';
 import { useChangeItemsStatusMutation } from '@app/redux/endpoints/itemUpdates';
 import { useServices } from '@app/services/ServicesContext';
 
@@ -11,7 +12,7 @@ import { useWriteErrorToast } from './useWriteErrorToast';
 type ItemUpdates = {
   /** Awaits an undoable mutation, then shows `message` with Undo, or the error. */
   reportUpdate(
-    mutation: Promise<{ error?: { code?: string } }>,
+    mutation: Promise<MutationResult>,
     message: string,
   ): Promise<boolean>;
   /** Asks for the disposal method after a change to organized. `subject` names the items in the toast. */
@@ -30,7 +31,7 @@ export function useItemUpdates(): ItemUpdates {
   const [changeItemsStatus] = useChangeItemsStatusMutation();
 
   function reportResult(
-    error: { code?: string } | undefined,
+    error: EndpointError | undefined,
     message: string,
   ): boolean {
     if (error) {

@@ -7,6 +7,7 @@ import { getFieldErrors } from '@app/domain/operationError';
 import type { FieldErrors } from '@app/domain/validation';
 import { useDisposalPrompt } from '@app/hooks/useDisposalPrompt';
 import { useWriteErrorToast } from '@app/hooks/useWriteErrorToast';
+import type { EndpointError } from '@app/redux/api';
 import { useSaveItemMutation } from '@app/redux/endpoints/items';
 
 type Options = {
@@ -37,7 +38,7 @@ export function useItemSubmit({
   const [saveItem] = useSaveItemMutation();
   const [submitStatus, setSubmitStatus] = useState<SubmitStatus>('editing');
 
-  function reportError(error: { code?: string }): void {
+  function reportError(error: EndpointError): void {
     const fieldErrors = getFieldErrors(error);
     if (fieldErrors) {
       onInvalid(fieldErrors);
