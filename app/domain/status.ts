@@ -16,3 +16,7 @@ export function createEmptyStatusCounts(): StatusCounts {
 export function sumStatusCounts(counts: StatusCounts): number {
   return ITEM_STATUSES.reduce((sum, status) => sum + counts[status], 0);
 }
+
+export function listStatusesWithItems(counts: StatusCounts): ItemStatus[] {
+  return ITEM_STATUSES.filter(status => counts[status] > 0);
+}

@@ -1,6 +1,6 @@
 import {
-  ITEM_STATUSES,
   type ItemStatus,
+  listStatusesWithItems,
   type StatusCounts,
   sumStatusCounts,
 } from '@app/domain/status';
@@ -20,7 +20,7 @@ export function computeBarSegments(
   counts: StatusCounts,
   totalLength: number,
 ): Segment[] {
-  const statuses = ITEM_STATUSES.filter(status => counts[status] > 0);
+  const statuses = listStatusesWithItems(counts);
   const reservedLength =
     statuses.length * (MIN_SEGMENT_LENGTH + SEGMENT_GAP) - SEGMENT_GAP;
   const lengthPerItem =
@@ -41,7 +41,7 @@ export function computeRingSegments(
   counts: StatusCounts,
   circumference: number,
 ): Segment[] {
-  const statusCount = ITEM_STATUSES.filter(status => counts[status] > 0).length;
+  const statusCount = listStatusesWithItems(counts).length;
   return computeBarSegments(
     counts,
     statusCount > 1 ? circumference - SEGMENT_GAP : circumference,

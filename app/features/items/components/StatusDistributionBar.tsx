@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeStatusCounts } from '@app/components/describeStatusCounts';
-import { ITEM_STATUSES, type StatusCounts } from '@app/domain/status';
+import { listStatusesWithItems, type StatusCounts } from '@app/domain/status';
 import { RADIUS } from '@app/theme/theme';
 import { useTheme } from '@app/theme/ThemeProvider';
 
@@ -17,7 +17,7 @@ export function StatusDistributionBar({ counts }: Props): ReactElement {
       aria-label={describeStatusCounts(counts)}
       style={styles.bar}
     >
-      {ITEM_STATUSES.filter(status => counts[status] > 0).map(status => (
+      {listStatusesWithItems(counts).map(status => (
         <View
           key={status}
           style={[

@@ -7,6 +7,7 @@ import Sortable from 'react-native-sortables';
 import { AppText } from '@app/components/AppText';
 import { pluralize } from '@app/domain/formatting';
 import type { SpaceSummary } from '@app/domain/space';
+import { mergeStatusCounts } from '@app/domain/stats';
 import { sumStatusCounts } from '@app/domain/status';
 import { useWriteErrorToast } from '@app/hooks/useWriteErrorToast';
 import { useReorderSpacesMutation } from '@app/redux/endpoints/spaces';
@@ -31,10 +32,7 @@ export function SpaceGrid({ spaces, onOpenSpace }: Props): ReactElement {
     1,
     Math.round(width / (PREFERRED_COLUMN_WIDTH * Math.max(1, fontScale))),
   );
-  const itemCount = spaces.reduce(
-    (sum, space) => sum + sumStatusCounts(space.statusCounts),
-    0,
-  );
+  const itemCount = sumStatusCounts(mergeStatusCounts(spaces));
 
   async function moveSpace(fromIndex: number, toIndex: number): Promise<void> {
     if (fromIndex === toIndex) {
