@@ -1,5 +1,6 @@
 // The English names from Unicode CLDR 48, sorted by name. Hermes has no Intl.DisplayNames.
 import currencyNames from './currencyNames.json';
+import { parseSearchTerms } from './itemFilter';
 import { toSearchKey } from './text';
 
 export type Currency = { code: string; name: string };
@@ -28,9 +29,9 @@ export function searchCurrencies(
     ),
     ...CURRENCIES.filter(({ code }) => !pinnedCodes.includes(code)),
   ];
-  const words = toSearchKey(searchText).split(/\s+/);
+  const terms = parseSearchTerms(searchText);
   return currencies.filter(({ code, name }) => {
     const searchKey = toSearchKey(`${code} ${name}`);
-    return words.every(word => searchKey.includes(word));
+    return terms.every(term => searchKey.includes(term));
   });
 }

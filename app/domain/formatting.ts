@@ -40,6 +40,11 @@ export function formatDate(date: Date): string {
   return format(date, 'MMM d, yyyy');
 }
 
+/** "November 2, 2021" */
+export function formatLongDate(date: Date): string {
+  return format(date, 'MMMM d, yyyy');
+}
+
 /** "Nov 2" in the year of `today`, otherwise "Nov 2, 2021". */
 export function formatShortDate(date: Date, today: Date): string {
   return date.getFullYear() === today.getFullYear()

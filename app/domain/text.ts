@@ -22,3 +22,14 @@ export function toSearchKey(text: string): string {
 export function foldCase(text: string): string {
   return text.toLowerCase().toUpperCase().normalize('NFC');
 }
+
+const nameCollator = new Intl.Collator('en', { numeric: true });
+
+/** Orders alphabetically, with "Box 2" before "Box 10". */
+export function compareNames(left: string, right: string): number {
+  return nameCollator.compare(left, right);
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,3 +1,4 @@
+import { capitalizeText } from '../text';
 import { normalizeCell } from './cellText';
 import { type ColumnKind, HEADER_RULES } from './headerSynonyms';
 import type { ImportField } from './importEntry';
@@ -43,9 +44,7 @@ function formatLabel(header: string, index: number): string {
     .replace(HOMEBOX_PREFIX_PATTERN, '')
     .replace(/[\s_]+/g, ' ')
     .replace(/:$/, '');
-  return words === ''
-    ? `Column ${index + 1}`
-    : words.charAt(0).toUpperCase() + words.slice(1);
+  return words === '' ? `Column ${index + 1}` : capitalizeText(words);
 }
 
 export function matchColumns(headers: string[]): Column[] {

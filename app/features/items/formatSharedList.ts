@@ -1,8 +1,7 @@
 import { formatCount } from '@app/domain/formatting';
 import type { Item } from '@app/domain/item';
 import type { Space } from '@app/domain/space';
-
-const nameCollator = new Intl.Collator('en', { numeric: true });
+import { compareNames } from '@app/domain/text';
 
 function formatItemLine({ name, quantity, containerName }: Item): string {
   const quantityText = quantity > 1 ? ` × ${formatCount(quantity)}` : '';
@@ -16,7 +15,7 @@ export function formatSharedList(items: Item[], spaces: Space[]): string {
     .flatMap(space => {
       const lines = items
         .filter(item => item.spaceId === space.id)
-        .sort((left, right) => nameCollator.compare(left.name, right.name))
+        .sort((left, right) => compareNames(left.name, right.name))
         .map(formatItemLine);
       return lines.length > 0 ? [space.name, ...lines].join('\n') : [];
     })

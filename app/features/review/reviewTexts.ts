@@ -6,7 +6,11 @@ import {
   countDaysBetween,
   parseCalendarDate,
 } from '@app/domain/calendarDate';
-import { formatDaysAgo, pluralize } from '@app/domain/formatting';
+import {
+  formatDaysAgo,
+  formatLongDate,
+  pluralize,
+} from '@app/domain/formatting';
 import type { ReviewItem } from '@app/domain/review';
 
 export function describeReason(
@@ -32,8 +36,10 @@ function describeNextDueDate(dueDate: CalendarDate, today: Date): string {
   if (countDaysBetween(today, date) === 1) {
     return 'The next item is due tomorrow.';
   }
-  const pattern = isSameYear(date, today) ? 'MMMM d' : 'MMMM d, yyyy';
-  return `The next item is due on ${format(date, pattern)}.`;
+  const dateText = isSameYear(date, today)
+    ? format(date, 'MMMM d')
+    : formatLongDate(date);
+  return `The next item is due on ${dateText}.`;
 }
 
 export function describeEmptyQueue(

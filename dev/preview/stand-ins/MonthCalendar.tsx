@@ -1,6 +1,5 @@
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
-import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { setDate } from 'date-fns/setDate';
 import { startOfMonth } from 'date-fns/startOfMonth';
@@ -9,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
 import { Touchable } from '@app/components/Touchable';
+import { formatLongDate } from '@app/domain/formatting';
 import { RADIUS, SPACING } from '@app/theme/theme';
 import { useTheme } from '@app/theme/ThemeProvider';
 
@@ -45,7 +45,7 @@ export function MonthCalendar({ value, onChange }: Props): ReactElement {
           <Touchable
             key={day.getDate()}
             role="radio"
-            label={format(day, 'MMMM d, yyyy')}
+            label={formatLongDate(day)}
             aria-checked={isSelected}
             onPress={() => onChange(setDate(value, day.getDate()))}
             style={[styles.column, styles.cell]}

@@ -4,6 +4,7 @@ import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import { countDaysBetween, type Timestamp } from '@app/domain/calendarDate';
 import { formatDaysAgo } from '@app/domain/formatting';
+import { capitalizeText } from '@app/domain/text';
 import { useSettings } from '@app/hooks/useSettings';
 import { useToday } from '@app/hooks/useToday';
 import { SWATCHES } from '@app/theme/theme';
@@ -16,7 +17,7 @@ function describeBackupAge(
     return 'Not yet';
   }
   const dayCount = countDaysBetween(lastBackupAt, today);
-  return dayCount === 0 ? 'Today' : formatDaysAgo(dayCount);
+  return capitalizeText(formatDaysAgo(dayCount));
 }
 
 type Props = { onPress(): void };

@@ -1,9 +1,9 @@
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 
 import { SectionFrame } from '@app/components/SectionFrame';
 import { SegmentedControl } from '@app/components/SegmentedControl';
+import { formatLongDate } from '@app/domain/formatting';
 import { formatPrice } from '@app/domain/price';
 import type {
   CellFormat,
@@ -29,7 +29,7 @@ export function FormatQuestionSection({
 
   function formatValue(value: string | number): string {
     if (typeof value === 'string') {
-      return format(parseISO(value), 'MMMM d, yyyy');
+      return formatLongDate(parseISO(value));
     }
     return column.field === 'unitPrice'
       ? formatPrice(value, currencyCode)
