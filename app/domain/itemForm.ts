@@ -34,8 +34,7 @@ function parseUnitPrice(text: string): number | null {
   if (text === '') {
     return null;
   }
-  const result = parsePrice(text);
-  return 'price' in result ? result.price : NaN;
+  return parsePrice(text) ?? NaN;
 }
 
 /** An unparsable number becomes NaN, which `itemFieldsSchema` reports with the other field errors. */

@@ -12,25 +12,21 @@ it.each([
   ['.5', 500],
   ['0.125', 125],
 ])('parses "%s" as %i thousandths', (text, expectedPrice) => {
-  expect(parsePrice(text)).toEqual({ price: expectedPrice });
+  expect(parsePrice(text)).toBe(expectedPrice);
 });
 
 it.each(['', '.', '-5', 'ten', '1.2.3', '1 2'])('rejects "%s"', text => {
-  expect(parsePrice(text)).toEqual({ error: 'invalid' });
+  expect(parsePrice(text)).toBeNull();
 });
 
-it('reports an amount that is valid with both separators', () => {
-  expect(parsePrice('1,249')).toEqual({ error: 'ambiguous' });
-});
-
-it('resolves an ambiguous amount with preferredSeparator', () => {
-  expect(parsePrice('1.249', ',')).toEqual({ price: 1_249_000 });
+it('rejects an amount that is valid with both separators', () => {
+  expect(parsePrice('1,249')).toBeNull();
 });
 
 it('parses every formatted amount back to its price', () => {
   fc.assert(
     fc.property(fc.integer({ min: 0, max: MAX_UNIT_PRICE }), price => {
-      expect(parsePrice(formatPriceAmount(price))).toEqual({ price });
+      expect(parsePrice(formatPriceAmount(price))).toBe(price);
     }),
     { seed: 1, examples: [[1249]] },
   );

@@ -5,9 +5,6 @@ export const MAX_UNIT_PRICE = 999_999_999_999 * PRICE_SCALE;
 
 export type DecimalSeparator = '.' | ',';
 
-export type PriceParseResult =
-  { price: number } | { error: 'ambiguous' | 'invalid' };
-
 // Groups of two digits are the Indian system's, as in 1,24,900.
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
   '.': /^(\d*|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.(\d*))?$/,
@@ -32,24 +29,14 @@ export function parsePriceWithSeparator(
 
 /**
  * Parses an amount with either decimal separator and optional digit grouping.
- * Text that is valid with both, such as "1,249", needs `preferredSeparator`.
+ * Returns null if `text` is invalid, or ambiguous as "1,249" is.
  */
-export function parsePrice(
-  text: string,
-  preferredSeparator?: DecimalSeparator,
-): PriceParseResult {
+export function parsePrice(text: string): number | null {
   const pointPrice = parsePriceWithSeparator(text, '.');
   const commaPrice = parsePriceWithSeparator(text, ',');
   const isAmbiguous =
     pointPrice !== null && commaPrice !== null && pointPrice !== commaPrice;
-  if (isAmbiguous && !preferredSeparator) {
-    return { error: 'ambiguous' };
-  }
-  const price =
-    preferredSeparator === ','
-      ? (commaPrice ?? pointPrice)
-      : (pointPrice ?? commaPrice);
-  return price === null ? { error: 'invalid' } : { price };
+  return isAmbiguous ? null : (pointPrice ?? commaPrice);
 }
 
 /** Formats `price` for `parsePrice`. It avoids three decimals, which are ambiguous. */
