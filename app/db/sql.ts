@@ -4,22 +4,25 @@ import type {
   SqlValue,
 } from '@app/services/SqlDatabase';
 
+// A statement takes at most 32,766 parameters.
+const UPSERT_ROW_COUNT = 500;
+
 /** Template tag that binds interpolated values and inlines interpolated statements. */
 export function sql(
   segments: TemplateStringsArray,
   ...values: (SqlValue | SqlStatement)[]
 ): SqlStatement {
-  const fragments = values.map(value =>
-    typeof value === 'object' && value !== null
-      ? value
-      : { sql: '?', params: [value] },
-  );
-  return {
-    sql: segments
-      .map((segment, index) => segment + (fragments[index]?.sql ?? ''))
-      .join(''),
-    params: fragments.flatMap(fragment => fragment.params ?? []),
-  };
+  let text = segments[0] ?? '';
+  const params: SqlValue[] = [];
+  values.forEach((value, index) => {
+    const fragment =
+      typeof value === 'object' && value !== null
+        ? value
+        : { sql: '?', params: [value] };
+    text += fragment.sql + segments[index + 1];
+    params.push(...(fragment.params ?? []));
+  });
+  return { sql: text, params };
 }
 
 export function joinColumns(columnNames: readonly string[]): SqlStatement {
@@ -27,8 +30,25 @@ export function joinColumns(columnNames: readonly string[]): SqlStatement {
 }
 
 /** Builds the operand of `IN` from one parameter, so `values` can have any length. */
-export function buildValueList(values: string[]): SqlStatement {
+export function buildValueList(values: readonly string[]): SqlStatement {
   return sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
+function buildUpsert<Column extends string>(
+  tableName: string,
+  columnNames: readonly Column[],
+  rows: Record<Column, SqlValue>[],
+): SqlStatement {
+  const rowPlaceholders = `(${columnNames.map(() => '?').join(', ')})`;
+  const assignments = columnNames
+    .filter(name => name !== 'id')
+    .map(name => `${name} = excluded.${name}`);
+  return {
+    sql: `INSERT INTO ${tableName} (${columnNames.join(', ')})
+      VALUES ${rows.map(() => rowPlaceholders).join(', ')}
+      ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`,
+    params: rows.flatMap(row => columnNames.map(name => row[name])),
+  };
 }
 
 /** Returns a builder of statements that insert a row, or update the row with its `id`. */
@@ -36,16 +56,22 @@ export function createUpsertBuilder<Column extends string>(
   tableName: string,
   columnNames: readonly Column[],
 ): (row: Record<Column, SqlValue>) => SqlStatement {
-  const assignments = columnNames
-    .filter(name => name !== 'id')
-    .map(name => `${name} = excluded.${name}`);
-  const upsertSql = `INSERT INTO ${tableName} (${columnNames.join(', ')})
-    VALUES (${columnNames.map(() => '?').join(', ')})
-    ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`;
-  return row => ({
-    sql: upsertSql,
-    params: columnNames.map(name => row[name]),
-  });
+  return row => buildUpsert(tableName, columnNames, [row]);
+}
+
+/** Upserts many rows per statement, because the phone's driver compiles every statement of a batch. */
+export function createBulkUpsertBuilder<Column extends string>(
+  tableName: string,
+  columnNames: readonly Column[],
+): (rows: Record<Column, SqlValue>[]) => SqlStatement[] {
+  return rows => {
+    const statements: SqlStatement[] = [];
+    for (let start = 0; start < rows.length; start += UPSERT_ROW_COUNT) {
+      const chunk = rows.slice(start, start + UPSERT_ROW_COUNT);
+      statements.push(buildUpsert(tableName, columnNames, chunk));
+    }
+    return statements;
+  };
 }
 
 export function queryRows<Row>(

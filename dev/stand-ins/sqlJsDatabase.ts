@@ -1,4 +1,3 @@
-import type { Statement } from 'sql.js';
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 import type { SqlDatabase, SqlValue } from '@app/services/SqlDatabase';
@@ -17,46 +16,42 @@ export async function openSqlJsDatabase({
 }: Options = {}): Promise<SqlDatabase> {
   const { Database } = await initSqlJs();
   const connection = new Database(bytes?.slice());
-  const preparedStatements = new Map<string, Statement>();
 
-  function prepareStatement(sql: string): Statement {
-    let statement = preparedStatements.get(sql);
-    if (!statement) {
+  // Like the phone's driver, it compiles the statement on every call.
+  function runStatement<Row>(sql: string, params: SqlValue[] = []): Row[] {
+    const statement = connection.prepare(sql);
+    try {
       // The phone's driver silently ignores every statement after the first.
-      if (/;\s*\S/.test(sql)) {
+      if (statement.getSQL().trim() !== sql.trim()) {
         throw new Error(`Invalid sql "${sql}": expected one statement`);
       }
-      statement = connection.prepare(sql);
-      preparedStatements.set(sql, statement);
-    }
-    return statement;
-  }
-
-  // export() reopens the connection, which frees statements and resets pragmas.
-  function exportBytes(): Uint8Array {
-    const foreignKeys = connection.exec('PRAGMA foreign_keys')[0]
-      ?.values[0]?.[0];
-    const exportedBytes = connection.export();
-    preparedStatements.clear();
-    connection.run(`PRAGMA foreign_keys = ${foreignKeys}`);
-    return exportedBytes;
-  }
-
-  return {
-    async queryRows<Row>(sql: string, params: SqlValue[] = []) {
-      const statement = prepareStatement(sql);
       const rows: Row[] = [];
       statement.bind(params);
       while (statement.step()) {
         rows.push(statement.getAsObject() as Row);
       }
       return rows;
-    },
+    } finally {
+      statement.free();
+    }
+  }
+
+  // export() reopens the connection, which resets pragmas.
+  function exportBytes(): Uint8Array {
+    const foreignKeys = connection.exec('PRAGMA foreign_keys')[0]
+      ?.values[0]?.[0];
+    const exportedBytes = connection.export();
+    connection.run(`PRAGMA foreign_keys = ${foreignKeys}`);
+    return exportedBytes;
+  }
+
+  return {
+    queryRows: async (sql, params) => runStatement(sql, params),
     async executeBatch(statements) {
       connection.run('BEGIN');
       try {
         for (const { sql, params } of statements) {
-          prepareStatement(sql).run(params);
+          runStatement(sql, params);
         }
         connection.run('COMMIT');
       } catch (error) {

@@ -1,3 +1,8 @@
+const INCREMENT_NEW_COUNT = `INSERT INTO item_counts VALUES (new.spaceId, new.status, 1)
+  ON CONFLICT DO UPDATE SET itemCount = itemCount + 1`;
+const DECREMENT_OLD_COUNT = `UPDATE item_counts SET itemCount = itemCount - 1
+  WHERE spaceId = old.spaceId AND status = old.status`;
+
 export const initialSchema: string[] = [
   `CREATE TABLE spaces (
     id TEXT PRIMARY KEY,
@@ -10,6 +15,7 @@ export const initialSchema: string[] = [
   ) STRICT`,
 
   // The columns after updatedAt are derived, for searching, sorting and the due rule.
+  // The app writes them, because SQLite treats no index as covering a generated column.
   `CREATE TABLE items (
     id TEXT PRIMARY KEY,
     spaceId TEXT NOT NULL REFERENCES spaces (id),
@@ -26,32 +32,39 @@ export const initialSchema: string[] = [
     nameKey TEXT NOT NULL,
     searchKey TEXT NOT NULL,
     unusedDaysAtReview INTEGER NOT NULL,
-    unusedSince TEXT AS (coalesce(lastUsedAt, createdAt)) STORED,
-    unreviewedSince TEXT AS (coalesce(lastReviewedAt, createdAt)) STORED
+    unusedSince TEXT NOT NULL,
+    unreviewedSince TEXT NOT NULL
   ) STRICT`,
 
-  // Two indexes per sort: over every space, and within one. The trailing columns
-  // let filters skip table lookups.
-  'CREATE INDEX items_by_creation ON items (createdAt, id, status, spaceId)',
-  'CREATE INDEX items_by_name ON items (nameKey, id, status, spaceId)',
-  'CREATE INDEX items_by_purchase_date ON items (purchaseDate, id, status, spaceId)',
-  'CREATE INDEX items_by_last_use ON items (unusedSince, id, status, spaceId)',
-  'CREATE INDEX space_items_by_creation ON items (spaceId, createdAt, id, status)',
-  'CREATE INDEX space_items_by_name ON items (spaceId, nameKey, id, status)',
-  'CREATE INDEX space_items_by_purchase_date ON items (spaceId, purchaseDate, id, status)',
-  'CREATE INDEX space_items_by_last_use ON items (spaceId, unusedSince, id, status)',
+  // One index per sort. A page merges one sorted range per space and status, so no filter skips
+  // entries. The columns after id let a search and the due rule avoid table lookups.
+  'CREATE INDEX items_by_creation ON items (spaceId, status, createdAt, id, searchKey)',
+  'CREATE INDEX items_by_name ON items (spaceId, status, nameKey, id)',
+  'CREATE INDEX items_by_purchase_date ON items (spaceId, status, purchaseDate, id)',
+  `CREATE INDEX items_by_last_use
+    ON items (spaceId, status, unusedSince, id, unusedDaysAtReview, unreviewedSince)`,
 
-  'CREATE INDEX items_by_space ON items (spaceId, status)',
   `CREATE INDEX items_with_cover_photo ON items (spaceId, createdAt, id)
     WHERE photoPath IS NOT NULL AND status <> 'organized'`,
-  `CREATE INDEX items_unused_queue
-    ON items (unusedSince, id, unusedDaysAtReview, unreviewedSince, spaceId)
-    WHERE status IN ('stored', 'to_organize')`,
   `CREATE INDEX items_held_long_queue
-    ON items (unreviewedSince, id, unusedSince, spaceId)
+    ON items (spaceId, unreviewedSince, id, unusedSince)
     WHERE status = 'stored'`,
   `CREATE INDEX items_by_last_review ON items (lastReviewedAt, spaceId)
     WHERE lastReviewedAt IS NOT NULL`,
+
+  // Every list shows a count, and counting rows takes linear time. Only the triggers write here.
+  `CREATE TABLE item_counts (
+    spaceId TEXT NOT NULL REFERENCES spaces (id) ON DELETE CASCADE,
+    status TEXT NOT NULL,
+    itemCount INTEGER NOT NULL,
+    PRIMARY KEY (spaceId, status)
+  ) STRICT, WITHOUT ROWID`,
+  `CREATE TRIGGER count_inserted_item AFTER INSERT ON items
+    BEGIN ${INCREMENT_NEW_COUNT}; END`,
+  `CREATE TRIGGER count_updated_item AFTER UPDATE OF spaceId, status ON items
+    BEGIN ${DECREMENT_OLD_COUNT}; ${INCREMENT_NEW_COUNT}; END`,
+  `CREATE TRIGGER count_deleted_item AFTER DELETE ON items
+    BEGIN ${DECREMENT_OLD_COUNT}; END`,
 
   `CREATE TABLE status_changes (
     id TEXT PRIMARY KEY,

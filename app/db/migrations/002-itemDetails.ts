@@ -5,11 +5,11 @@ export const itemDetails: string[] = [
   'ALTER TABLE items ADD COLUMN disposalMethod TEXT',
   'ALTER TABLE settings ADD COLUMN currencyCode TEXT',
 
-  `CREATE INDEX items_by_container ON items (spaceId, containerName, status)
+  `CREATE INDEX items_by_container ON items (spaceId, containerName, status, createdAt, id)
     WHERE containerName <> ''`,
   `CREATE INDEX items_with_price ON items (spaceId, status, unitPrice, quantity)
     WHERE unitPrice IS NOT NULL`,
-  `CREATE INDEX items_by_disposal ON items (organizedAt, disposalMethod)
+  `CREATE INDEX items_by_disposal ON items (disposalMethod, organizedAt)
     WHERE organizedAt IS NOT NULL`,
 
   `CREATE TABLE monthly_disposal_counts (

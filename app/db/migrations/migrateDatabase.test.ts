@@ -10,8 +10,8 @@ import { initialSchema } from './001-initialSchema';
 const VERSION_1_DATABASE = [
   ...initialSchema,
   `INSERT INTO spaces VALUES ('space', 'Closet', '#5352CF', 'hanger', 0, '${NOW}', '${NOW}')`,
-  `INSERT INTO items (id, spaceId, name, purchaseDate, memo, status, createdAt, updatedAt, nameKey, searchKey, unusedDaysAtReview)
-    VALUES ('item', 'space', 'Coat', '2021-11-02', 'Wool', 'stored', '${NOW}', '${NOW}', 'coat', 'coat wool', 0)`,
+  `INSERT INTO items (id, spaceId, name, purchaseDate, memo, status, createdAt, updatedAt, nameKey, searchKey, unusedDaysAtReview, unusedSince, unreviewedSince)
+    VALUES ('item', 'space', 'Coat', '2021-11-02', 'Wool', 'stored', '${NOW}', '${NOW}', 'coat', 'coat wool', 0, '${NOW}', '${NOW}')`,
   "INSERT INTO settings VALUES (1, 'dark', '#5352CF', 1, '08:30', 30, 60, NULL)",
   'PRAGMA user_version = 1',
 ];

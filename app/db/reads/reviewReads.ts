@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+
 import type { CalendarDate } from '@app/domain/calendarDate';
 import type { QueueName, ReviewItem } from '@app/domain/review';
 import type { SpaceSummary } from '@app/domain/space';
@@ -6,12 +8,12 @@ import type { SqlDatabase } from '@app/services/SqlDatabase';
 import type { DataContext } from '../DataContext';
 import {
   countDueItems,
+  countQueueItems,
   type DueCriteria,
   findFirstDueDate,
   getDueCriteria,
 } from '../repositories/dueRepository';
 import {
-  countQueueItems,
   countReviewedItems,
   countToOrganizeItems,
   countUndecidedItems,
@@ -60,11 +62,17 @@ async function getEmptyQueueDetails(
   criteria: DueCriteria,
 ): Promise<EmptyQueueDetails> {
   return {
-    nextDueDate: await findFirstDueDate(database, criteria),
-    otherSpacesDueCount: await countDueItems(database, {
+    nextDueDate: await findFirstDueDate(database, {
       ...criteria,
-      spaceId: null,
+      date: addDays(criteria.date, 1),
     }),
+    otherSpacesDueCount:
+      criteria.spaceId === null
+        ? 0
+        : await countDueItems(database, {
+            ...criteria,
+            spaceId: null,
+          }),
     toOrganizeCount: await countToOrganizeItems(database, criteria.spaceId),
     spaces: await listSpaceSummaries(database),
   };
@@ -78,15 +86,22 @@ export async function getReviewQueue(
   const criteria = await getDueCriteria(database, clock.getNow(), spaceId);
   const counts = await countQueueItems(database, criteria);
   const dueCount = counts.held_long + counts.unused;
-  const dueItems = await listDueItems(database, criteria, rowLimit);
+  // With a limit above its count, a query would scan on after its last match.
+  const dueLimit = Math.min(rowLimit, dueCount);
+  const deferredLimit = Math.min(rowLimit - dueLimit, counts.deferred);
   return {
     spaceId,
     counts,
     dueCount,
     reviewedTodayCount: await countReviewedItems(database, criteria),
-    dueItems,
+    dueItems: await listDueItems(
+      database,
+      criteria,
+      dueLimit,
+      counts.held_long,
+    ),
     deferredItems: isDeferredIncluded
-      ? await listDeferredItems(database, criteria, rowLimit - dueItems.length)
+      ? await listDeferredItems(database, criteria, deferredLimit)
       : [],
     emptyDetails:
       dueCount === 0 ? await getEmptyQueueDetails(database, criteria) : null,

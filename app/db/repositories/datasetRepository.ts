@@ -6,10 +6,10 @@ import {
   buildDisposalCountIncrement,
   loadStoredDisposalCounts,
 } from './disposalRepository';
-import { buildItemUpsert, loadAllItems } from './itemRepository';
+import { buildItemUpserts, loadAllItems } from './itemRepository';
 import { buildSpaceUpsert, listSpaces } from './spaceRepository';
 import {
-  buildStatusChangeUpsert,
+  buildStatusChangeUpserts,
   loadAllStatusChanges,
 } from './statusChangeRepository';
 
@@ -33,8 +33,8 @@ export function buildDatasetDeletes(): SqlStatement[] {
 export function buildDatasetInserts(dataset: Dataset): SqlStatement[] {
   return [
     ...dataset.spaces.map(buildSpaceUpsert),
-    ...dataset.items.map(buildItemUpsert),
-    ...dataset.statusChanges.map(buildStatusChangeUpsert),
+    ...buildItemUpserts(dataset.items),
+    ...buildStatusChangeUpserts(dataset.statusChanges),
     ...dataset.monthlyDisposalCounts.map(buildDisposalCountIncrement),
   ];
 }

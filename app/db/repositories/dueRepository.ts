@@ -9,12 +9,13 @@ import type { QueueName } from '@app/domain/review';
 import type { Settings } from '@app/domain/settings';
 import type { SqlDatabase, SqlStatement } from '@app/services/SqlDatabase';
 
-import { queryNumber, sql } from '../sql';
+import { queryFirstRow, queryNumber, sql } from '../sql';
 import { buildSpaceCondition } from './itemRepository';
 import { getSettings } from './settingsRepository';
 
-// Far above the day settings' maximum, because timestamps lie in the future after the clock moves back.
-const MAX_DUE_DAY_OFFSET = 30_000;
+// Rising upper bounds of the search for a due date, which is usually near. The last is far above
+// the day settings' maximum, because timestamps lie in the future after the clock moves back.
+const MAX_DAY_OFFSETS = [0, 16, 256, 30_000];
 
 export type DueCriteria = Pick<
   Settings,
@@ -36,59 +37,74 @@ export async function getDueCriteria(
   return { reviewIntervalDays, unusedThresholdDays, date, spaceId };
 }
 
+function buildSpaceItemsClause(spaceId: string | null): SqlStatement {
+  return sql`FROM items INDEXED BY items_by_last_use WHERE ${buildSpaceCondition(spaceId)}`;
+}
+
 /** Builds the `FROM … WHERE …` clause of the items that can be reviewed, due or not. */
 export function buildReviewableClause(spaceId: string | null): SqlStatement {
-  return sql`FROM items INDEXED BY items_unused_queue
-    WHERE status IN ('stored', 'to_organize') AND ${buildSpaceCondition(spaceId)}`;
+  return sql`${buildSpaceItemsClause(spaceId)} AND status IN ('stored', 'to_organize')`;
 }
 
 /**
- * The only definition of the due rule: a condition on reviewable items for each of
- * three disjoint sets. The `held_long` and `unused` items are due.
+ * The only definition of the due rule, as conditions on reviewable items.
+ * An item is due if it is held long, or unused and not deferred.
  */
-function buildQueueConditions(
+function buildDueRule(
   criteria: DueCriteria,
-): Record<QueueName, SqlStatement> {
+): Record<'isHeldLong' | 'isUnused' | 'isDeferred', SqlStatement> {
   const { date, reviewIntervalDays, unusedThresholdDays } = criteria;
-  const isUnused = sql`unusedSince < ${getCutoffTimestamp(date, unusedThresholdDays)}`;
-  const isReviewExpired = sql`unreviewedSince < ${getCutoffTimestamp(date, reviewIntervalDays)}`;
-  const isDeferred = sql`unusedDaysAtReview >= ${unusedThresholdDays} AND NOT (${isReviewExpired})`;
+  const useCutoff = getCutoffTimestamp(date, unusedThresholdDays);
+  const reviewCutoff = getCutoffTimestamp(date, reviewIntervalDays);
   return {
-    held_long: sql`${isReviewExpired} AND NOT (${isUnused}) AND status = 'stored'`,
-    unused: sql`${isUnused} AND NOT (${isDeferred})`,
-    deferred: sql`${isUnused} AND ${isDeferred}`,
+    isHeldLong: sql`(status = 'stored' AND unreviewedSince < ${reviewCutoff} AND unusedSince >= ${useCutoff})`,
+    isUnused: sql`(unusedSince < ${useCutoff})`,
+    isDeferred: sql`(unusedDaysAtReview >= ${unusedThresholdDays} AND unreviewedSince >= ${reviewCutoff})`,
   };
 }
 
 /** Builds the condition that a reviewable item is due. It ignores `criteria.spaceId`. */
 export function buildDueCondition(criteria: DueCriteria): SqlStatement {
-  const conditions = buildQueueConditions(criteria);
-  return sql`((${conditions.unused}) OR (${conditions.held_long}))`;
+  const { isHeldLong, isUnused, isDeferred } = buildDueRule(criteria);
+  return sql`((${isUnused} AND NOT ${isDeferred}) OR ${isHeldLong})`;
 }
 
-/** Builds the `FROM … WHERE …` clause of each queue. */
+/** Builds the `FROM … WHERE …` clause of each of the disjoint queues. */
 export function buildQueueClauses(
   criteria: DueCriteria,
 ): Record<QueueName, SqlStatement> {
-  const conditions = buildQueueConditions(criteria);
-  const fromReviewableItems = buildReviewableClause(criteria.spaceId);
+  const { isHeldLong, isUnused, isDeferred } = buildDueRule(criteria);
+  const fromUnusedItems = sql`${buildReviewableClause(criteria.spaceId)} AND ${isUnused}`;
   return {
     held_long: sql`FROM items INDEXED BY items_held_long_queue
-      WHERE ${conditions.held_long} AND ${buildSpaceCondition(criteria.spaceId)}`,
-    unused: sql`${fromReviewableItems} AND ${conditions.unused}`,
-    deferred: sql`${fromReviewableItems} AND ${conditions.deferred}`,
+      WHERE ${isHeldLong} AND ${buildSpaceCondition(criteria.spaceId)}`,
+    unused: sql`${fromUnusedItems} AND NOT ${isDeferred}`,
+    deferred: sql`${fromUnusedItems} AND ${isDeferred}`,
   };
 }
 
-export function countDueItems(
+/** Visits each item at most once: the two scans cover disjoint ranges of `unusedSince`. */
+export async function countQueueItems(
+  database: SqlDatabase,
+  criteria: DueCriteria,
+): Promise<Record<QueueName, number>> {
+  const { isHeldLong, isUnused, isDeferred } = buildDueRule(criteria);
+  const counts = await queryFirstRow<Record<QueueName, number>>(
+    database,
+    sql`SELECT (SELECT count(*) ${buildSpaceItemsClause(criteria.spaceId)} AND ${isHeldLong}) AS held_long,
+      count(*) FILTER (WHERE NOT ${isDeferred}) AS unused,
+      count(*) FILTER (WHERE ${isDeferred}) AS deferred
+      ${buildReviewableClause(criteria.spaceId)} AND ${isUnused}`,
+  );
+  return counts ?? { held_long: 0, unused: 0, deferred: 0 };
+}
+
+export async function countDueItems(
   database: SqlDatabase,
   criteria: DueCriteria,
 ): Promise<number> {
-  const clauses = buildQueueClauses(criteria);
-  return queryNumber(
-    database,
-    sql`SELECT (SELECT count(*) ${clauses.held_long}) + (SELECT count(*) ${clauses.unused}) AS dueCount`,
-  );
+  const counts = await countQueueItems(database, criteria);
+  return counts.held_long + counts.unused;
 }
 
 async function hasDueItems(
@@ -115,18 +131,26 @@ export async function findFirstDueDate(
     return hasDueItems(database, { ...criteria, date });
   }
 
-  if (!(await isDueAfter(MAX_DUE_DAY_OFFSET))) {
-    return null;
-  }
-  let minDayOffset = 0;
-  let maxDayOffset = MAX_DUE_DAY_OFFSET;
-  while (minDayOffset < maxDayOffset) {
-    const dayOffset = Math.floor((minDayOffset + maxDayOffset) / 2);
-    if (await isDueAfter(dayOffset)) {
-      maxDayOffset = dayOffset;
-    } else {
-      minDayOffset = dayOffset + 1;
+  async function findDayOffset(
+    minOffset: number,
+    maxOffset: number,
+  ): Promise<number> {
+    if (minOffset === maxOffset) {
+      return minOffset;
     }
+    const middleOffset = Math.floor((minOffset + maxOffset) / 2);
+    return (await isDueAfter(middleOffset))
+      ? findDayOffset(minOffset, middleOffset)
+      : findDayOffset(middleOffset + 1, maxOffset);
   }
-  return toCalendarDate(addDays(criteria.date, minDayOffset));
+
+  let minOffset = 0;
+  for (const maxOffset of MAX_DAY_OFFSETS) {
+    if (await isDueAfter(maxOffset)) {
+      const dayOffset = await findDayOffset(minOffset, maxOffset);
+      return toCalendarDate(addDays(criteria.date, dayOffset));
+    }
+    minOffset = maxOffset + 1;
+  }
+  return null;
 }

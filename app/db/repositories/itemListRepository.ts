@@ -8,89 +8,62 @@ import {
 import {
   createEmptyStatusCounts,
   ITEM_STATUSES,
+  type ItemStatus,
   type StatusCounts,
 } from '@app/domain/status';
 import type { SqlDatabase, SqlStatement } from '@app/services/SqlDatabase';
 
 import {
+  buildValueList,
   joinColumns,
   queryColumn,
-  queryFirstRow,
   queryNumber,
   queryRows,
   sql,
 } from '../sql';
-import { buildIdCondition, buildSpaceCondition } from './itemRepository';
+import {
+  buildIdCondition,
+  buildPageClause,
+  buildSpaceCondition,
+} from './itemRepository';
 
 const SUMMARY_COLUMNS = joinColumns(ITEM_SUMMARY_FIELDS);
 
-// Unlike GROUP BY, these aggregates need no sort.
-const STATUS_COUNT_COLUMNS = joinColumns(
-  ITEM_STATUSES.map(
-    status => `count(*) FILTER (WHERE status = '${status}') AS ${status}`,
-  ),
-);
-
-const SORTS: Record<
-  ItemSort,
-  { index: SqlStatement; spaceIndex: SqlStatement; terms: SqlStatement }
-> = {
+const SORTS: Record<ItemSort, { index: SqlStatement; terms: SqlStatement }> = {
   newest: {
     index: sql`items_by_creation`,
-    spaceIndex: sql`space_items_by_creation`,
     terms: sql`createdAt DESC, id DESC`,
   },
-  name: {
-    index: sql`items_by_name`,
-    spaceIndex: sql`space_items_by_name`,
-    terms: sql`nameKey, id`,
-  },
+  name: { index: sql`items_by_name`, terms: sql`nameKey, id` },
   // NULL is the smallest value, so missing dates come last.
   purchase_date: {
     index: sql`items_by_purchase_date`,
-    spaceIndex: sql`space_items_by_purchase_date`,
     terms: sql`purchaseDate DESC, id DESC`,
   },
   longest_unused: {
     index: sql`items_by_last_use`,
-    spaceIndex: sql`space_items_by_last_use`,
     terms: sql`unusedSince, id`,
   },
 };
 
-function buildFilterCondition(filter: ItemFilter): SqlStatement {
+/** Builds the `FROM … WHERE …` clause of the items that match `filter`. */
+function buildFilterClause(
+  { searchText, status, spaceId, containerName }: ItemFilter,
+  sort: ItemSort = 'newest',
+): SqlStatement {
+  // Listing every status lets SQLite seek to the start of each sorted range.
+  const statuses = buildValueList(status ? [status] : ITEM_STATUSES);
   // Unlike LIKE, instr has no wildcards to escape.
-  const conditions = parseSearchTerms(filter.searchText).map(
-    term => sql`instr(searchKey, ${term}) > 0`,
+  const condition = parseSearchTerms(searchText).reduce(
+    (left, term) => sql`${left} AND instr(searchKey, ${term}) > 0`,
+    sql`${buildSpaceCondition(spaceId)} AND status IN ${statuses}`,
   );
-  if (filter.status !== null) {
-    conditions.push(sql`status = ${filter.status}`);
+  if (containerName === null) {
+    return sql`FROM items INDEXED BY ${SORTS[sort].index} WHERE ${condition}`;
   }
-  if (filter.containerName !== null) {
-    // The second term qualifies the partial index items_by_container.
-    conditions.push(
-      sql`containerName = ${filter.containerName} AND containerName <> ''`,
-    );
-  }
-  return conditions.reduce(
-    (left, right) => sql`${left} AND ${right}`,
-    buildSpaceCondition(filter.spaceId),
-  );
-}
-
-/**
- * A sort index covers `status` and `spaceId`, so scanning it stops at the LIMIT.
- * Other filters would cost it a table lookup per entry, so they match first and then sort.
- */
-function buildIndexClause(filter: ItemFilter, sort: ItemSort): SqlStatement {
-  if (filter.containerName !== null) {
-    return sql`INDEXED BY items_by_container`;
-  }
-  if (parseSearchTerms(filter.searchText).length > 0) {
-    return sql`NOT INDEXED`;
-  }
-  const { index, spaceIndex } = SORTS[sort];
-  return sql`INDEXED BY ${filter.spaceId === null ? index : spaceIndex}`;
+  // The last term qualifies the partial index.
+  return sql`FROM items INDEXED BY items_by_container
+    WHERE ${condition} AND containerName = ${containerName} AND containerName <> ''`;
 }
 
 function listSortedItems(
@@ -99,11 +72,10 @@ function listSortedItems(
   sort: ItemSort,
   rowLimit: number,
 ): Promise<ItemSummary[]> {
+  const fromClause = buildFilterClause(filter, sort);
   return queryRows(
     database,
-    sql`SELECT ${SUMMARY_COLUMNS} FROM items ${buildIndexClause(filter, sort)}
-      WHERE ${buildFilterCondition(filter)}
-      ORDER BY ${SORTS[sort].terms} LIMIT ${rowLimit}`,
+    sql`SELECT ${SUMMARY_COLUMNS} ${buildPageClause(fromClause, SORTS[sort].terms, rowLimit)}`,
   );
 }
 
@@ -131,25 +103,37 @@ export async function listItemsPage(
   return items;
 }
 
+/** Builds a query with one row per space and status. */
+function buildCountsQuery(filter: ItemFilter): SqlStatement {
+  const isFilteredOnlyBySpace =
+    filter.status === null &&
+    filter.containerName === null &&
+    parseSearchTerms(filter.searchText).length === 0;
+  return isFilteredOnlyBySpace
+    ? sql`SELECT status, itemCount FROM item_counts WHERE ${buildSpaceCondition(filter.spaceId)}`
+    : sql`SELECT status, count(*) AS itemCount ${buildFilterClause(filter)} GROUP BY spaceId, status`;
+}
+
 export async function countItemsByStatus(
   database: SqlDatabase,
   filter: ItemFilter,
 ): Promise<StatusCounts> {
-  const statusCounts = await queryFirstRow<StatusCounts>(
+  const rows = await queryRows<{ status: ItemStatus; itemCount: number }>(
     database,
-    sql`SELECT ${STATUS_COUNT_COLUMNS} FROM items WHERE ${buildFilterCondition(filter)}`,
+    sql`SELECT status, sum(itemCount) AS itemCount FROM (${buildCountsQuery(filter)}) GROUP BY status`,
   );
-  return statusCounts ?? createEmptyStatusCounts();
+  const statusCounts = createEmptyStatusCounts();
+  for (const { status, itemCount } of rows) {
+    statusCounts[status] = itemCount;
+  }
+  return statusCounts;
 }
 
 export function listMatchingItemIds(
   database: SqlDatabase,
   filter: ItemFilter,
 ): Promise<string[]> {
-  return queryColumn(
-    database,
-    sql`SELECT id FROM items WHERE ${buildFilterCondition(filter)}`,
-  );
+  return queryColumn(database, sql`SELECT id ${buildFilterClause(filter)}`);
 }
 
 export async function hasItems(

@@ -6,14 +6,14 @@ import type { SqlDatabase, SqlStatement } from '@app/services/SqlDatabase';
 
 import {
   buildValueList,
-  createUpsertBuilder,
+  createBulkUpsertBuilder,
   joinColumns,
   queryColumn,
   queryFirstRow,
   queryRows,
   sql,
 } from '../sql';
-import { buildStatusChangeUpsert } from './statusChangeRepository';
+import { buildStatusChangeUpserts } from './statusChangeRepository';
 
 const COLUMN_NAMES = [
   'id',
@@ -37,32 +37,41 @@ const COLUMN_NAMES = [
 /** The select list that yields an `Item`. */
 export const ITEM_COLUMNS = joinColumns(COLUMN_NAMES);
 
-const buildRowUpsert = createUpsertBuilder('items', [
+const buildRowUpserts = createBulkUpsertBuilder('items', [
   ...COLUMN_NAMES,
   'nameKey',
   'searchKey',
   'unusedDaysAtReview',
+  'unusedSince',
+  'unreviewedSince',
 ]);
 
-export function buildItemUpsert(item: Item): SqlStatement {
-  return buildRowUpsert({
-    ...item,
-    nameKey: toSearchKey(item.name),
-    searchKey: toSearchKey(`${item.name} ${item.containerName} ${item.memo}`),
-    unusedDaysAtReview: item.lastReviewedAt
-      ? countDaysBetween(item.lastUsedAt ?? item.createdAt, item.lastReviewedAt)
-      : 0,
+export function buildItemUpserts(items: Item[]): SqlStatement[] {
+  const rows = items.map(item => {
+    const unusedSince = item.lastUsedAt ?? item.createdAt;
+    return {
+      nameKey: toSearchKey(item.name),
+      searchKey: toSearchKey(`${item.name} ${item.containerName} ${item.memo}`),
+      unusedDaysAtReview: item.lastReviewedAt
+        ? countDaysBetween(unusedSince, item.lastReviewedAt)
+        : 0,
+      unusedSince,
+      unreviewedSince: item.lastReviewedAt ?? item.createdAt,
+      ...item,
+    };
   });
+  return buildRowUpserts(rows);
 }
 
-export function buildTransitionStatements({
-  updatedItem,
-  statusChange,
-}: ItemTransition): SqlStatement[] {
-  const itemUpsert = buildItemUpsert(updatedItem);
-  return statusChange
-    ? [itemUpsert, buildStatusChangeUpsert(statusChange)]
-    : [itemUpsert];
+export function buildTransitionUpserts(
+  transitions: ItemTransition[],
+): SqlStatement[] {
+  return [
+    ...buildItemUpserts(transitions.map(({ updatedItem }) => updatedItem)),
+    ...buildStatusChangeUpserts(
+      transitions.flatMap(({ statusChange }) => statusChange ?? []),
+    ),
+  ];
 }
 
 export function buildItemsDelete(condition: SqlStatement): SqlStatement {
@@ -82,9 +91,25 @@ export function buildIdCondition(ids: string[]): SqlStatement {
   return sql`id IN ${buildValueList(ids)}`;
 }
 
-/** Matches every row if `spaceId` is null. */
+/** A null `spaceId` lists every space, so SQLite can still seek in an index that starts with it. */
 export function buildSpaceCondition(spaceId: string | null): SqlStatement {
-  return spaceId === null ? sql`TRUE` : sql`spaceId = ${spaceId}`;
+  return spaceId === null
+    ? sql`spaceId IN (SELECT id FROM spaces)`
+    : sql`spaceId = ${spaceId}`;
+}
+
+/**
+ * Builds the `FROM … ORDER BY …` clause of the first `rowLimit` rows of `fromClause`.
+ * The subquery sorts index entries, so only the rows of the page are read from the table.
+ */
+export function buildPageClause(
+  fromClause: SqlStatement,
+  orderTerms: SqlStatement,
+  rowLimit: number,
+): SqlStatement {
+  return sql`FROM items
+    WHERE rowid IN (SELECT rowid ${fromClause} ORDER BY ${orderTerms} LIMIT ${rowLimit})
+    ORDER BY ${orderTerms}`;
 }
 
 export function findItem(

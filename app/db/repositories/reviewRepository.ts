@@ -1,6 +1,5 @@
 import { getCutoffTimestamp } from '@app/domain/calendarDate';
 import {
-  type QueueName,
   REVIEW_ITEM_FIELD_NAMES,
   type ReviewItem,
   type ReviewReason,
@@ -13,7 +12,11 @@ import {
   buildReviewableClause,
   type DueCriteria,
 } from './dueRepository';
-import { buildIdCondition, buildSpaceCondition } from './itemRepository';
+import {
+  buildIdCondition,
+  buildPageClause,
+  buildSpaceCondition,
+} from './itemRepository';
 
 const REVIEW_ITEM_COLUMNS = joinColumns(REVIEW_ITEM_FIELD_NAMES);
 
@@ -27,33 +30,40 @@ function countRows(
 }
 
 /** Sorts by the timestamp that `reason` counts from, oldest first. */
-function listReviewItems(
+async function listReviewItems(
   database: SqlDatabase,
   fromClause: SqlStatement,
   reason: ReviewReason | null,
   rowLimit: number,
 ): Promise<ReviewItem[]> {
-  const sortColumn =
-    reason === 'held_long' ? sql`unreviewedSince` : sql`unusedSince`;
+  if (rowLimit === 0) {
+    return [];
+  }
+  const orderTerms =
+    reason === 'held_long' ? sql`unreviewedSince, id` : sql`unusedSince, id`;
   return queryRows(
     database,
-    sql`SELECT ${REVIEW_ITEM_COLUMNS}, ${reason} AS reason ${fromClause}
-      ORDER BY ${sortColumn}, id LIMIT ${rowLimit}`,
+    sql`SELECT ${REVIEW_ITEM_COLUMNS}, ${reason} AS reason
+      ${buildPageClause(fromClause, orderTerms, rowLimit)}`,
   );
 }
 
-/** Lists the `held_long` items, then the `unused` items, each longest overdue first. */
+/**
+ * Lists the `held_long` items, then the `unused` items, each longest overdue first.
+ * A known `heldLongCount` ends the first scan at its last match.
+ */
 export async function listDueItems(
   database: SqlDatabase,
   criteria: DueCriteria,
   rowLimit: number,
+  heldLongCount = Infinity,
 ): Promise<ReviewItem[]> {
   const clauses = buildQueueClauses(criteria);
   const heldLongItems = await listReviewItems(
     database,
     clauses.held_long,
     'held_long',
-    rowLimit,
+    Math.min(rowLimit, heldLongCount),
   );
   const unusedItems = await listReviewItems(
     database,
@@ -71,18 +81,6 @@ export function listDeferredItems(
 ): Promise<ReviewItem[]> {
   const clauses = buildQueueClauses(criteria);
   return listReviewItems(database, clauses.deferred, 'unused', rowLimit);
-}
-
-export async function countQueueItems(
-  database: SqlDatabase,
-  criteria: DueCriteria,
-): Promise<Record<QueueName, number>> {
-  const clauses = buildQueueClauses(criteria);
-  return {
-    held_long: await countRows(database, clauses.held_long),
-    unused: await countRows(database, clauses.unused),
-    deferred: await countRows(database, clauses.deferred),
-  };
 }
 
 /** Counts the items whose `lastReviewedAt` is on the local day of `date`. */
@@ -131,8 +129,9 @@ export function countToOrganizeItems(
   database: SqlDatabase,
   spaceId: string | null,
 ): Promise<number> {
-  return countRows(
+  return queryNumber(
     database,
-    sql`FROM items WHERE status = 'to_organize' AND ${buildSpaceCondition(spaceId)}`,
+    sql`SELECT sum(itemCount) FROM item_counts
+      WHERE status = 'to_organize' AND ${buildSpaceCondition(spaceId)}`,
   );
 }

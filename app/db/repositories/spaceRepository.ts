@@ -1,5 +1,5 @@
 import type { Space, SpaceSummary } from '@app/domain/space';
-import { ITEM_STATUSES } from '@app/domain/status';
+import { createEmptyStatusCounts } from '@app/domain/status';
 import type { SqlDatabase, SqlStatement } from '@app/services/SqlDatabase';
 
 import {
@@ -66,10 +66,8 @@ export async function listSpaceSummaries(
   const rows = await queryRows<SpaceSummaryRow>(
     database,
     sql`SELECT ${SPACE_COLUMNS},
-      (SELECT json_group_object(statuses.value, (
-        SELECT count(*) FROM items INDEXED BY items_by_space
-        WHERE spaceId = spaces.id AND status = statuses.value
-      )) FROM json_each(${JSON.stringify(ITEM_STATUSES)}) AS statuses) AS statusCountsJson,
+      (SELECT json_group_object(status, itemCount) FROM item_counts
+        WHERE spaceId = spaces.id) AS statusCountsJson,
       (SELECT json_group_array(photoPath) FROM (
         SELECT photoPath FROM items INDEXED BY items_with_cover_photo
         WHERE spaceId = spaces.id AND photoPath IS NOT NULL AND status <> 'organized'
@@ -79,7 +77,10 @@ export async function listSpaceSummaries(
   );
   return rows.map(({ statusCountsJson, coverPhotosJson, ...space }) => ({
     ...space,
-    statusCounts: JSON.parse(statusCountsJson),
+    statusCounts: {
+      ...createEmptyStatusCounts(),
+      ...JSON.parse(statusCountsJson),
+    },
     coverPhotoPaths: JSON.parse(coverPhotosJson),
   }));
 }

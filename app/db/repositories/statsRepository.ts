@@ -13,6 +13,7 @@ import type { SqlDatabase } from '@app/services/SqlDatabase';
 
 import { queryFirstRow, sql } from '../sql';
 import { listMonthDisposalCounts } from './disposalRepository';
+import { buildReviewableClause } from './dueRepository';
 import { getOwnedValue } from './itemRepository';
 import { listSpaceSummaries } from './spaceRepository';
 
@@ -21,8 +22,8 @@ function findOldestUnusedItem(
 ): Promise<OldestUnusedItem | null> {
   return queryFirstRow(
     database,
-    sql`SELECT id, name, photoPath, unusedSince FROM items INDEXED BY items_unused_queue
-      WHERE status IN ('stored', 'to_organize') ORDER BY unusedSince, id LIMIT 1`,
+    sql`SELECT id, name, photoPath, unusedSince ${buildReviewableClause(null)}
+      ORDER BY unusedSince, id LIMIT 1`,
   );
 }
 
@@ -33,10 +34,8 @@ async function getDisposalSummary(
   const monthDates = Array.from({ length: DISPOSAL_MONTH_COUNT }, (_, index) =>
     subMonths(now, DISPOSAL_MONTH_COUNT - 1 - index),
   );
-  const counts = await Promise.all(
-    monthDates.map(date => listMonthDisposalCounts(database, date)),
-  );
-  return summarizeDisposals(monthDates.map(toCalendarMonth), counts.flat());
+  const counts = await listMonthDisposalCounts(database, monthDates);
+  return summarizeDisposals(monthDates.map(toCalendarMonth), counts);
 }
 
 export async function getStats(

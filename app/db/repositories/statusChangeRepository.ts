@@ -3,7 +3,7 @@ import type { SqlDatabase, SqlStatement } from '@app/services/SqlDatabase';
 
 import {
   buildValueList,
-  createUpsertBuilder,
+  createBulkUpsertBuilder,
   joinColumns,
   queryRows,
   sql,
@@ -18,7 +18,7 @@ const COLUMN_NAMES = [
 ] as const;
 const STATUS_CHANGE_COLUMNS = joinColumns(COLUMN_NAMES);
 
-export const buildStatusChangeUpsert = createUpsertBuilder(
+export const buildStatusChangeUpserts = createBulkUpsertBuilder(
   'status_changes',
   COLUMN_NAMES,
 );

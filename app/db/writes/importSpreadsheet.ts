@@ -17,7 +17,7 @@ import type { PickedDocument } from '@app/services/fileTransferServices';
 import type { DataContext } from '../DataContext';
 import { getDatasetCounts } from '../repositories/datasetRepository';
 import {
-  buildTransitionStatements,
+  buildTransitionUpserts,
   listItemsByIds,
 } from '../repositories/itemRepository';
 import { buildSpaceUpsert, listSpaces } from '../repositories/spaceRepository';
@@ -78,6 +78,6 @@ export async function importEntries(
 
   await database.executeBatch([
     ...spaces.slice(storedSpaces.length).map(buildSpaceUpsert),
-    ...transitions.flatMap(buildTransitionStatements),
+    ...buildTransitionUpserts(transitions),
   ]);
 }

@@ -12,8 +12,8 @@ import { parseFields } from '@app/domain/validation';
 
 import type { DataContext } from '../DataContext';
 import {
-  buildItemUpsert,
-  buildTransitionStatements,
+  buildItemUpserts,
+  buildTransitionUpserts,
   listItemsByIds,
 } from '../repositories/itemRepository';
 import { buildStatusChangesDelete } from '../repositories/statusChangeRepository';
@@ -38,7 +38,7 @@ async function updateItems(
   const changes = items
     .map(previousItem => ({ previousItem, ...applyRule(previousItem, now) }))
     .filter(change => change.updatedItem !== change.previousItem);
-  await database.executeBatch(changes.flatMap(buildTransitionStatements));
+  await database.executeBatch(buildTransitionUpserts(changes));
   return {
     previousItems: changes.map(change => change.previousItem),
     statusChangeIds: changes.flatMap(change => change.statusChange?.id ?? []),
@@ -50,7 +50,7 @@ export function revertUpdate(
   record: UndoRecord,
 ): Promise<void> {
   return database.executeBatch([
-    ...record.previousItems.map(buildItemUpsert),
+    ...buildItemUpserts(record.previousItems),
     buildStatusChangesDelete(record.statusChangeIds),
   ]);
 }

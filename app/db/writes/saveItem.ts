@@ -11,7 +11,7 @@ import type { DataContext } from '../DataContext';
 import { buildDraftsDelete, findDraft } from '../repositories/draftRepository';
 import {
   buildIdCondition,
-  buildTransitionStatements,
+  buildTransitionUpserts,
   findItem,
 } from '../repositories/itemRepository';
 import { listSpaces } from '../repositories/spaceRepository';
@@ -61,7 +61,7 @@ export async function saveItem(
     : createItem(itemId, validFields, now);
   try {
     await database.executeBatch([
-      ...buildTransitionStatements(transition),
+      ...buildTransitionUpserts([transition]),
       buildDraftsDelete(buildIdCondition([itemId])),
     ]);
   } catch (error) {
