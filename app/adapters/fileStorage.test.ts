@@ -11,16 +11,31 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
     { name: 'b.jpg', size: 20, isFile: () => true },
     { name: 'nested', size: 4096, isFile: () => false },
   ],
-  readFile: jest.fn(),
+  appendFile: jest.fn(),
+  read: jest.fn(),
+  stat: jest.fn(),
+  writeFile: jest.fn(),
   unlink: jest.fn(),
 }));
 
+// Three bytes per character, so that one character spans each chunk boundary.
+const LARGE_TEXT = '코'.repeat(800_000);
+
 function setFileContent(content: Buffer) {
   jest
-    .mocked(fs.readFile)
-    .mockImplementation(async (_path, encoding) =>
-      content.toString(encoding as fs.EncodingT),
+    .mocked(fs.stat)
+    .mockResolvedValue({ size: content.length } as fs.StatResultT);
+  jest
+    .mocked(fs.read)
+    .mockImplementation(async (_path, length = 0, position = 0) =>
+      content.toString('base64', position, position + length),
     );
+}
+
+function listAppendedChunks() {
+  return jest
+    .mocked(fs.appendFile)
+    .mock.calls.map(([, chunk]) => Buffer.from(chunk, 'base64'));
 }
 
 beforeEach(() => {
@@ -72,6 +87,29 @@ it('reads text as UTF-8', async () => {
   setFileContent(Buffer.from('Étagère 📦'));
 
   expect(await fileStorage.readText('/backup.json')).toBe('Étagère 📦');
+});
+
+it('reads a large file in chunks', async () => {
+  setFileContent(Buffer.from(LARGE_TEXT));
+
+  const text = await fileStorage.readText('/backup.json');
+
+  expect(text).toBe(LARGE_TEXT);
+  expect(fs.read).toHaveBeenCalledTimes(3);
+});
+
+it('writes a large file in chunks', async () => {
+  await fileStorage.writeText('/backup.json', LARGE_TEXT);
+
+  const chunks = listAppendedChunks();
+  expect(Buffer.concat(chunks).toString()).toBe(LARGE_TEXT);
+  expect(chunks).toHaveLength(3);
+});
+
+it('truncates an existing file when writing', async () => {
+  await fileStorage.writeText('/backup.json', '{}');
+
+  expect(fs.writeFile).toHaveBeenCalledWith('/backup.json', '');
 });
 
 it('reports the free storage in bytes', async () => {

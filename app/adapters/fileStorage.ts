@@ -1,4 +1,5 @@
 import {
+  appendFile,
   CachesDirectoryPath,
   copyFile,
   DocumentDirectoryPath,
@@ -6,21 +7,43 @@ import {
   getFSInfo,
   mkdir,
   moveFile,
+  read,
   readDir,
   type ReadDirResItemT,
-  readFile,
+  stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
-import { toByteArray } from 'base64-js';
+import { fromByteArray, toByteArray } from 'base64-js';
 
 import type { FileStorage } from '@app/services/FileStorage';
 
 import { DATABASE_FILE_NAME } from './databaseFileName';
 import { toFileUri } from './fileUri';
 
+// The library passes content as one base64 string, which for a large backup exceeds
+// Android's heap limit. Its own UTF-8 codec also allocates an array element per byte.
+const CHUNK_BYTE_COUNT = 1_000_000;
+
 async function listChildren(path: string): Promise<ReadDirResItemT[]> {
   return (await exists(path)) ? readDir(path) : [];
+}
+
+async function readBytes(path: string): Promise<Uint8Array> {
+  const bytes = new Uint8Array((await stat(path)).size);
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
+    const chunk = await read(path, CHUNK_BYTE_COUNT, offset, 'base64');
+    bytes.set(toByteArray(chunk), offset);
+  }
+  return bytes;
+}
+
+async function writeBytes(path: string, bytes: Uint8Array): Promise<void> {
+  await writeFile(path, '');
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
+    const chunk = bytes.subarray(offset, offset + CHUNK_BYTE_COUNT);
+    await appendFile(path, fromByteArray(chunk), 'base64');
+  }
 }
 
 export const fileStorage: FileStorage = {
@@ -44,8 +67,8 @@ export const fileStorage: FileStorage = {
       await unlink(path);
     }
   },
-  readBytes: async path => toByteArray(await readFile(path, 'base64')),
-  readText: path => readFile(path, 'utf8'),
-  writeText: (path, text) => writeFile(path, text, 'utf8'),
+  readBytes,
+  readText: async path => new TextDecoder().decode(await readBytes(path)),
+  writeText: (path, text) => writeBytes(path, new TextEncoder().encode(text)),
   getFreeByteCount: async () => (await getFSInfo()).freeSpace,
 };
