@@ -36,6 +36,12 @@ it('applies flashMode', () => {
   expect(renderCamera().nativeCamera.props.flash).toBe('auto');
 });
 
+it('orients photos by the accelerometer', () => {
+  const { props } = renderCamera().nativeCamera;
+
+  expect(props.responsiveOrientationWhenOrientationLocked).toBe(true);
+});
+
 it('reports that the camera is ready', () => {
   const { nativeCamera, onReady } = renderCamera();
 

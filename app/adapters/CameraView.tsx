@@ -29,6 +29,8 @@ export function CameraView({
     <ExpoCameraView
       ref={cameraRef}
       mute
+      // Keeps a landscape photo upright while the iOS rotation lock is on.
+      responsiveOrientationWhenOrientationLocked
       flash={flashMode}
       style={style}
       onCameraReady={onReady}
