@@ -9,6 +9,9 @@ export function createStackOptions({
 }: Theme): NativeStackNavigationOptions {
   return {
     headerBackButtonDisplayMode: 'default',
+    // iOS 26 would draw a glass capsule around buttons that have their own background.
+    headerLeftBackgroundVisible: false,
+    headerRightBackgroundVisible: false,
     headerShadowVisible: false,
     headerTintColor: colors.accent,
     headerTitleAlign: 'center',
