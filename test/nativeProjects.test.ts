@@ -68,6 +68,10 @@ describe('the Android project', () => {
     ]);
   });
 
+  it('does not mirror the English layout in a right-to-left locale', () => {
+    expect(manifest).toContain('android:supportsRtl="false"');
+  });
+
   it('transfers the database and the photos to a new device', () => {
     expect(listBackupPaths('device-transfer')).toEqual(
       expect.arrayContaining([DATABASE_FILE_NAME, PHOTO_DIRECTORY_NAME]),
@@ -115,6 +119,15 @@ describe('the iOS project', () => {
     );
 
     expect(permissions).toEqual(['Camera', 'PhotoLibrary']);
+  });
+
+  it('uploads to Sentry only in the Release configuration', () => {
+    const disabledConfigurations = listMatches(
+      project,
+      /SENTRY_DISABLE_AUTO_UPLOAD = true;[^}]*};\s*name = (\w+);/g,
+    );
+
+    expect(disabledConfigurations).toEqual(['Debug']);
   });
 
   it('has no entitlements', () => {
