@@ -23,6 +23,11 @@ export const hermesConfig = {
     ],
     'no-restricted-properties': [
       'error',
+      ...MISSING_GLOBALS.map(property => ({
+        object: 'globalThis',
+        property,
+        message,
+      })),
       { property: 'toSorted', message },
       { object: 'Object', property: 'groupBy', message },
       { object: 'Map', property: 'groupBy', message },
@@ -46,6 +51,11 @@ export const hermesConfig = {
     'no-restricted-syntax': [
       'error',
       { selector: 'Literal[regex.flags=/v/]', message },
+      { selector: "[callee.name='RegExp'][arguments.1.value=/v/]", message },
+      {
+        selector: 'ImportExpression',
+        message: 'Use a static import, which the layer rules can check.',
+      },
       {
         selector: `MemberExpression[property.name=${ITERATOR_HELPERS}][object.callee.property.name=/^(entries|keys|matchAll|values)$/][object.callee.object.name!='Object']`,
         message,

@@ -1,5 +1,8 @@
+import { readdirSync } from 'node:fs';
+
 /** A layer may import only the layers after it. */
 const LAYERS = [
+  'App',
   'navigation',
   'features',
   'hooks',
@@ -9,7 +12,10 @@ const LAYERS = [
   'domain',
 ];
 const UI_DIRECTORIES = ['components', 'theme'];
-const STORE_AWARE_LAYERS = ['navigation', 'features', 'hooks', 'redux', 'db'];
+const STORE_AWARE_LAYERS = LAYERS.slice(0, LAYERS.indexOf('services'));
+const FEATURE_NAMES = readdirSync(
+  new URL('../../app/features', import.meta.url),
+);
 
 const NATIVE_ONLY_LIBRARIES = {
   group: [
@@ -48,7 +54,7 @@ const COMMON_PATTERNS = [
 
 function forbidDirectories(directories) {
   return {
-    regex: `^(@app|\\.\\.?)/(${directories.join('|')})(?!/routeTypes$)(/|$)`,
+    regex: `^(@app|\\.\\.?)/(${directories.join('|')})(/|$)`,
     message: 'This import violates the layer order in docs/architecture.md.',
   };
 }
@@ -80,11 +86,21 @@ function createPortableConfig(directory, ...patterns) {
 
 export const importDirectionConfigs = [
   createPortableConfig('app'),
-  createPortableConfig('app/features', forbidLayersAbove('features'), {
-    regex: '^@app/features/[^/]+/',
-    message: 'Import another feature through its index.ts.',
-  }),
-  createPortableConfig('app/hooks', forbidLayersAbove('hooks')),
+  createPortableConfig(
+    'app/features',
+    forbidLayersAbove('navigation'),
+    {
+      regex: '^@app/navigation/(?!routeTypes$)',
+      message: 'A feature imports only routeTypes from app/navigation.',
+    },
+    {
+      regex: `^@app/features/[^/]+/|^\\.\\./(${FEATURE_NAMES.join('|')})(/|$)`,
+      message: 'Import another feature as @app/features/<name>.',
+    },
+  ),
+  ...['navigation', 'hooks'].map(layer =>
+    createPortableConfig(`app/${layer}`, forbidLayersAbove(layer)),
+  ),
   ...['redux', 'db', 'services'].map(layer =>
     createPortableConfig(
       `app/${layer}`,
@@ -97,11 +113,11 @@ export const importDirectionConfigs = [
     forbidLayersAbove('domain'),
     forbidDirectories(UI_DIRECTORIES),
     {
-      regex: '^@?(react|expo)',
+      regex: '^(node:|@?(expo|react|redux))',
       message: 'app/domain holds pure rules.',
     },
   ),
-  ...UI_DIRECTORIES.map(directory =>
+  ...[...UI_DIRECTORIES, 'constants'].map(directory =>
     createPortableConfig(
       `app/${directory}`,
       forbidDirectories(STORE_AWARE_LAYERS),
