@@ -11,14 +11,16 @@ const CURRENCIES: Currency[] = Object.entries(currencyNames).map(
 
 /**
  * Lists the currencies whose name or code contains every word of `searchText`.
- * `selectedCode` comes first. It and `regionCode` are listed even without a known name.
+ * `selectedCode` comes first. It and `regionCurrencyCode` are listed even without a known name.
  */
 export function searchCurrencies(
   searchText: string,
   selectedCode: string,
-  regionCode: string | null,
+  regionCurrencyCode: string | null,
 ): Currency[] {
-  const pinnedCodes = [...new Set([selectedCode, regionCode ?? selectedCode])];
+  const pinnedCodes = [
+    ...new Set([selectedCode, regionCurrencyCode ?? selectedCode]),
+  ];
   const currencies = [
     ...pinnedCodes.map(
       code =>

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@app/services/systemServices';
 
-export type Emitter<Value> = {
+type Emitter<Value> = {
   emit(value: Value): void;
   subscribe(listener: (value: Value) => void): Unsubscribe;
 };

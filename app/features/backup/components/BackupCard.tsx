@@ -22,7 +22,7 @@ export function BackupCard(): ReactElement {
     skip: !isFocused,
   });
   const { startBackup, isRunning } = useCreateBackup();
-  const items =
+  const itemsText =
     counts && counts.itemCount > 1
       ? pluralize(counts.itemCount, 'item')
       : 'your items';
@@ -40,7 +40,7 @@ export function BackupCard(): ReactElement {
             : 'No backup yet'}
         </AppText>
         <AppText variant="callout" tone="textSecondary" style={styles.message}>
-          {`One file with all ${items}, their photos and their history. You choose where it goes.`}
+          {`One file with all ${itemsText}, their photos and their history. You choose where it goes.`}
         </AppText>
         <Button
           label="Back up now"

@@ -13,7 +13,7 @@ type Props = {
   title: string;
   message: string;
   action: { label: string; onPress(): void };
-  library: LibraryPicker;
+  libraryPicker: LibraryPicker;
 };
 
 /** Replaces the viewfinder when the camera cannot be used. */
@@ -21,7 +21,7 @@ export function CameraNotice({
   title,
   message,
   action,
-  library,
+  libraryPicker,
 }: Props): ReactElement {
   const { colors } = useTheme();
   return (
@@ -34,8 +34,8 @@ export function CameraNotice({
         message={message}
         action={{
           label: 'Choose from library',
-          isBusy: library.isPicking,
-          onPress: library.openLibrary,
+          isBusy: libraryPicker.isPicking,
+          onPress: libraryPicker.openLibrary,
         }}
       >
         <Button {...action} variant="plain" />

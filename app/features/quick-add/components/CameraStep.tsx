@@ -28,14 +28,14 @@ import { Viewfinder } from './Viewfinder';
 type Props = {
   batch: PhotoBatch;
   imports: PhotoImports;
-  library: LibraryPicker;
+  libraryPicker: LibraryPicker;
   dispatch: Dispatch<BatchAction>;
 };
 
 export function CameraStep({
   batch,
   imports,
-  library,
+  libraryPicker,
   dispatch,
 }: Props): ReactElement {
   const { colors } = useTheme();
@@ -80,7 +80,7 @@ export function CameraStep({
             title="Camera access is off"
             message="Allow it in Settings, or use photos you already have."
             action={{ label: 'Open Settings', onPress: camera.openSettings }}
-            library={library}
+            libraryPicker={libraryPicker}
           />
         )}
         {camera.status === 'failed' && (
@@ -88,7 +88,7 @@ export function CameraStep({
             title="The camera won’t start"
             message="You can still use photos you already have."
             action={{ label: 'Try again', onPress: camera.restartCamera }}
-            library={library}
+            libraryPicker={libraryPicker}
           />
         )}
         <ImportStatus
@@ -106,8 +106,8 @@ export function CameraStep({
         <RoundButton
           label="Choose photos"
           icon="image-multiple-outline"
-          isBusy={library.isPicking}
-          onPress={library.openLibrary}
+          isBusy={libraryPicker.isPicking}
+          onPress={libraryPicker.openLibrary}
         />
         <ShutterButton
           isDisabled={camera.status !== 'ready'}

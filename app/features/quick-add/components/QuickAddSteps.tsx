@@ -26,7 +26,7 @@ export function QuickAddSteps({ space, initialDrafts }: Props): ReactElement {
   const { photos, selectedId } = batch;
   const imports = usePhotoImports(space.id, dispatch);
   const saves = useBatchSaves({ space, photos, imports, dispatch });
-  const library = useLibraryPicker(sourcePaths => {
+  const libraryPicker = useLibraryPicker(sourcePaths => {
     sourcePaths.forEach(path => imports.addPhoto(Promise.resolve(path)));
     dispatch({ type: 'naming_started' });
   });
@@ -39,7 +39,7 @@ export function QuickAddSteps({ space, initialDrafts }: Props): ReactElement {
         <CameraStep
           batch={batch}
           imports={imports}
-          library={library}
+          libraryPicker={libraryPicker}
           dispatch={dispatch}
         />
       </ThemeProvider>
