@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
-import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
+import { SpaceValueRow } from '@app/components/SpaceValueRow';
 import { parseCalendarDate } from '@app/domain/calendarDate';
 import { formatCount, formatDate } from '@app/domain/formatting';
 import type { Item } from '@app/domain/item';
@@ -35,17 +35,7 @@ export function ItemFieldsSection({ item }: Props): ReactElement {
 
   return (
     <ListSection>
-      {space && (
-        <ListRow
-          title="Space"
-          value={space.name}
-          valueIcon={
-            <IconTile icon={space.icon} colorHex={space.colorHex} size={24} />
-          }
-          hasChevron
-          onPress={openSpace}
-        />
-      )}
+      {space && <SpaceValueRow space={space} onPress={openSpace} />}
       {containerName !== '' && (
         <ListRow title="Box or shelf" value={containerName} />
       )}

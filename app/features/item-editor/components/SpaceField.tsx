@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@app/components/Button';
-import { IconTile } from '@app/components/IconTile';
 import { ListRow } from '@app/components/ListRow';
+import { SpaceValueRow } from '@app/components/SpaceValueRow';
 import { useSpace } from '@app/hooks/useSpaces';
 
 import type { ItemFormState } from '../hooks/useItemForm';
@@ -36,13 +36,8 @@ export function SpaceField({ form, onCreateSpace }: Props): ReactElement {
   }
   return (
     <>
-      <ListRow
-        title="Space"
-        value={space.name}
-        valueIcon={
-          <IconTile icon={space.icon} colorHex={space.colorHex} size={24} />
-        }
-        hasChevron
+      <SpaceValueRow
+        space={space}
         isExpanded={isPickerOpen}
         onPress={togglePicker}
       />

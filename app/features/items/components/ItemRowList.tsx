@@ -2,10 +2,9 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { AppText } from '@app/components/AppText';
+import { CountHeading } from '@app/components/CountHeading';
 import { useContentMargin } from '@app/components/useContentMargin';
 import { STATUS_LABELS } from '@app/constants/statusLabels';
-import { formatCount } from '@app/domain/formatting';
 import { SPACING } from '@app/theme/theme';
 
 import { buildListEntries, type ListEntry } from '../buildListEntries';
@@ -39,10 +38,10 @@ export function ItemRowList({
     if (entry.type === 'heading') {
       return (
         <View style={[styles.heading, index > 0 && styles.laterHeading]}>
-          <AppText role="heading" variant="sectionTitle">
-            {STATUS_LABELS[entry.id]}
-          </AppText>
-          <AppText tone="textSecondary">{formatCount(entry.itemCount)}</AppText>
+          <CountHeading
+            title={STATUS_LABELS[entry.id]}
+            count={entry.itemCount}
+          />
         </View>
       );
     }
@@ -73,13 +72,6 @@ export function ItemRowList({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: SPACING.sectionGap },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: 7,
-    paddingHorizontal: 4,
-    paddingBottom: 8,
-  },
+  heading: { paddingHorizontal: 4, paddingBottom: 8 },
   laterHeading: { paddingTop: 20 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
+import { CountHeading } from '@app/components/CountHeading';
 import { formatCount } from '@app/domain/formatting';
 import type { ReviewReason } from '@app/domain/review';
 import { useSettings } from '@app/hooks/useSettings';
@@ -22,14 +23,7 @@ export function ReasonHeader({ reason, dueCount }: Props): ReactElement {
   }[reason];
   return (
     <View style={styles.header}>
-      <View style={styles.title}>
-        <AppText role="heading" variant="sectionTitle">
-          {title}
-        </AppText>
-        {dueCount > 0 && (
-          <AppText tone="textSecondary">{formatCount(dueCount)}</AppText>
-        )}
-      </View>
+      <CountHeading title={title} count={dueCount} />
       <AppText variant="footnote" tone="textSecondary">
         {rule}
       </AppText>
@@ -48,5 +42,4 @@ const styles = StyleSheet.create({
     paddingTop: 4,
     paddingBottom: 9,
   },
-  title: { flexDirection: 'row', alignItems: 'baseline', gap: 7 },
 });
