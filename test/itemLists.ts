@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import type { Item } from '@app/domain/item';
 
 import { buildItem, getTimestampDaysAgo } from './factories';
-import { renderApp } from './renderApp';
+import { renderTab } from './renderApp';
 import type { Seed } from './testContext';
-import { longPressButton, openTab, pressCheckbox } from './userActions';
+import { longPressButton, pressCheckbox } from './userActions';
 
 const ITEM_LABEL_PATTERN =
   /^(.+?), (Stored|To organize|Keepsake|Organized)(,|$)/;
@@ -24,10 +24,8 @@ export function buildNumberedItems(
   );
 }
 
-export async function renderItemsTab(seed: Seed = {}) {
-  const app = await renderApp(seed);
-  await openTab('Items');
-  return app;
+export function renderItemsTab(seed: Seed = {}) {
+  return renderTab('Items', seed);
 }
 
 /** FlashList recycles its cells, so their order in the tree is not the list order. */

@@ -7,7 +7,7 @@ import { openSqlJsDatabase } from '@dev/stand-ins/sqlJsDatabase';
 
 import { createFakeServices } from './fakes/createFakeServices';
 import { openTestContext, type Seed } from './testContext';
-import { flushUpdates } from './userActions';
+import { flushUpdates, openTab, type TabLabel } from './userActions';
 
 // Reanimated needs a native view tag, which React Native's ScrollView mock lacks.
 jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
@@ -37,6 +37,12 @@ export async function renderApp(
   const { database } = await openTestContext(seed, services);
   await database.closeDatabase();
   return launchApp(services);
+}
+
+export async function renderTab(label: TabLabel, seed?: Seed) {
+  const app = await renderApp(seed);
+  await openTab(label);
+  return app;
 }
 
 export async function restartApp(services) {

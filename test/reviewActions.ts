@@ -1,16 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from './renderApp';
+import { renderTab } from './renderApp';
 import type { Seed } from './testContext';
-import { advanceTimers, openTab, pressButton } from './userActions';
+import { advanceTimers, pressButton } from './userActions';
 
 /** Longer than the lock that follows each decision. */
 export const DECISION_TIMEOUT_MS = 450;
 
-export async function renderReview(seed?: Seed) {
-  const app = await renderApp(seed);
-  await openTab('Review');
-  return app;
+export function renderReview(seed?: Seed) {
+  return renderTab('Review', seed);
 }
 
 /** Presses a card's button, then waits until the list accepts the next decision. */

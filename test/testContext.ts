@@ -59,3 +59,15 @@ export function failNextCommit(database) {
     .spyOn(database, 'executeBatch')
     .mockRejectedValueOnce(new Error('database or disk is full'));
 }
+
+/** Makes every query fail while `action` runs. */
+export async function failQueriesDuring(
+  database,
+  action: () => Promise<unknown>,
+) {
+  const queryRows = jest
+    .spyOn(database, 'queryRows')
+    .mockRejectedValue(new Error('disk I/O error'));
+  await action();
+  queryRows.mockRestore();
+}

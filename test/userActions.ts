@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { recordEvent } from './tapCounter';
 
@@ -45,14 +46,35 @@ export function fillField(label: string, text: string) {
   return fireAndFlush(screen.getByLabelText(label), 'changeText', text);
 }
 
+export type TabLabel = 'Spaces' | 'Items' | 'Review' | 'Stats' | 'Settings';
+
 /** By test id, because the role of a tab differs between iOS and Android. */
-export function openTab(
-  label: 'Spaces' | 'Items' | 'Review' | 'Stats' | 'Settings',
-) {
+export function openTab(label: TabLabel) {
   return fireAndFlush(screen.getByTestId(`tab-${label}`), 'press');
 }
 
 /** Picks `value` in the open date or time picker. */
 export function pickDateTime(value: Date) {
   return fireAndFlush(screen.getByTestId('date-time-picker'), 'change', value);
+}
+
+export function pressAndroidBackButton() {
+  return flushUpdates(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+export async function discardChanges() {
+  await pressButton('Cancel');
+  await pressButton('Discard');
+}
+
+/** Starts on the Spaces tab. */
+export async function openSpaceEditor(spaceName: string) {
+  await pressButton(new RegExp(`^${spaceName}`));
+  await pressButton('More');
+  await pressButton('Edit space');
+}
+
+export async function openBackupScreen() {
+  await openTab('Settings');
+  await pressButton(/^Backup & Restore/);
 }

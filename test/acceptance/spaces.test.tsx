@@ -3,7 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { listSpaces } from '@app/db/repositories/spaceRepository';
 import { buildItem, CLOSET, DESK, KITCHEN } from '@test/factories';
 import { launchApp, renderApp } from '@test/renderApp';
-import { fillField, pressButton, pressRadio } from '@test/userActions';
+import {
+  fillField,
+  openSpaceEditor,
+  pressButton,
+  pressRadio,
+} from '@test/userActions';
 
 it('check 1: a new space on a fresh install shows one card with 0 items', async () => {
   await launchApp();
@@ -36,9 +41,7 @@ it('check 9: deleting a space can move its items to another', async () => {
     spaces: [DESK, KITCHEN],
     items: [buildItem({ spaceId: DESK.id }), buildItem({ spaceId: DESK.id })],
   });
-  await pressButton(/^Desk/);
-  await pressButton('More');
-  await pressButton('Edit space');
+  await openSpaceEditor('Desk');
 
   await pressButton('Delete space');
   await pressRadio('Kitchen');

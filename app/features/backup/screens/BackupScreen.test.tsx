@@ -13,15 +13,14 @@ import {
 import { buildItem, getTimestampDaysAgo, KITCHEN } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { failNextCommit } from '@test/testContext';
-import { advanceTimers, openTab, pressButton } from '@test/userActions';
+import {
+  advanceTimers,
+  openBackupScreen,
+  pressButton,
+} from '@test/userActions';
 
 const COAT = buildItem({ photoPath: createPhotoPath() });
 const ITEMS = [COAT, buildItem({ name: 'Scarf' })];
-
-async function openBackupScreen() {
-  await openTab('Settings');
-  await pressButton(/^Backup & Restore/);
-}
 
 async function renderBackupScreen(settings = {}) {
   const app = await renderApp({ items: ITEMS, settings });
@@ -120,7 +119,7 @@ describe('backing up', () => {
     ).toBeOnTheScreen();
   });
 
-  it('refuses a home that a restore would find too large', async () => {
+  it('refuses a dataset that a restore would find too large', async () => {
     const { database } = await renderBackupScreen();
     const { queryRows } = database;
     database.queryRows = async (sql, params) =>

@@ -12,7 +12,11 @@ import {
   renderItemEditor,
 } from '@test/itemScreens';
 import { renderApp, restartApp } from '@test/renderApp';
-import { failNextCommit, listPhotoFiles } from '@test/testContext';
+import {
+  failNextCommit,
+  failQueriesDuring,
+  listPhotoFiles,
+} from '@test/testContext';
 import {
   fireAndFlush,
   openTab,
@@ -202,10 +206,7 @@ describe('loading', () => {
   it('retries a failed read', async () => {
     const { database } = await renderApp({ items: [buildItem()] });
     await openTab('Items');
-    jest
-      .spyOn(database, 'queryRows')
-      .mockRejectedValueOnce(new Error('disk I/O error'));
-    await pressButton(/^Wool coat/);
+    await failQueriesDuring(database, () => pressButton(/^Wool coat/));
 
     await pressButton('Try again');
 

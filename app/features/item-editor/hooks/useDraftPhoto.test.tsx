@@ -8,23 +8,9 @@ import {
   renderNewItemEditor,
 } from '@test/itemScreens';
 import { restartApp } from '@test/renderApp';
+import { suspendNextCall } from '@test/suspendNextCall';
 import { listPhotoFiles } from '@test/testContext';
-import { advanceTimers, fillField, pressButton } from '@test/userActions';
-
-const DELAY_MS = 5000;
-
-function delayNextCall(mock: jest.Mock) {
-  const implementation = mock.getMockImplementation();
-  mock.mockImplementationOnce(async (...callArguments) => {
-    await new Promise(resolve => setTimeout(resolve, DELAY_MS));
-    return implementation(...callArguments);
-  });
-}
-
-async function discardChanges() {
-  await pressButton('Cancel');
-  await pressButton('Discard');
-}
+import { discardChanges, fillField, pressButton } from '@test/userActions';
 
 describe('a denied permission', () => {
   it.each([
@@ -90,12 +76,12 @@ describe('a slow photo', () => {
   it('makes one item, with the photo, from two taps on Save', async () => {
     const { services, database } = await renderNewItemEditor();
     await fillField('Name', 'Wool coat');
-    delayNextCall(services.imageResizer.resizeImage);
+    const resumeResize = suspendNextCall(services.imageResizer.resizeImage);
     await pressButton('Take photo');
 
     await pressButton('Save');
     await pressButton('Save');
-    await advanceTimers(DELAY_MS);
+    await resumeResize();
 
     const [photoPath] = await listPhotoFiles(services);
     expect(await loadAllItems(database)).toMatchObject([{ photoPath }]);
@@ -104,23 +90,23 @@ describe('a slow photo', () => {
   it('makes no item when the form is discarded after Save', async () => {
     const { services, database } = await renderNewItemEditor();
     await fillField('Name', 'Wool coat');
-    delayNextCall(services.imageResizer.resizeImage);
+    const resumeResize = suspendNextCall(services.imageResizer.resizeImage);
     await pressButton('Take photo');
     await pressButton('Save');
 
     await discardChanges();
-    await advanceTimers(DELAY_MS);
+    await resumeResize();
 
     expect(await loadAllItems(database)).toEqual([]);
   });
 
   it('leaves no file when it arrives after the editor has closed', async () => {
     const { services } = await renderNewItemEditor();
-    delayNextCall(services.photoPicker.pickPhotos);
+    const resumePicker = suspendNextCall(services.photoPicker.pickPhotos);
     await pressButton('Choose photo');
 
     await discardChanges();
-    await advanceTimers(DELAY_MS);
+    await resumePicker();
 
     expect(await listPhotoFiles(services)).toEqual([]);
   });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { loadAllItems } from '@app/db/repositories/itemRepository';
 import { listSpaces } from '@app/db/repositories/spaceRepository';
@@ -24,9 +24,9 @@ import { failNextCommit, listPhotoFiles } from '@test/testContext';
 import {
   fillField,
   fireAndFlush,
-  flushUpdates,
   openTab,
   pickDateTime,
+  pressAndroidBackButton,
   pressButton,
   pressRadio,
 } from '@test/userActions';
@@ -98,7 +98,7 @@ describe('cancelling', () => {
   /** Presses the back button on Android, and swipes the modal down on iOS. */
   function dismissNatively() {
     if (Platform.OS === 'android') {
-      return flushUpdates(() => DeviceEventEmitter.emit('hardwareBackPress'));
+      return pressAndroidBackButton();
     }
     const modal = screen.UNSAFE_getByProps({
       stackPresentation: 'modal',

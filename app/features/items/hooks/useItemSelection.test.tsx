@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { loadAllItems } from '@app/db/repositories/itemRepository';
 import { buildItem } from '@test/factories';
@@ -9,7 +9,7 @@ import {
   selectItems,
 } from '@test/itemLists';
 import {
-  flushUpdates,
+  pressAndroidBackButton,
   pressButton,
   pressCheckbox,
   pressRadio,
@@ -101,7 +101,7 @@ if (Platform.OS === 'android') {
     await renderItemsTab(SEED);
     await selectItems('Coat');
 
-    await flushUpdates(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await pressAndroidBackButton();
 
     expect(screen.getByRole('button', { name: /^Coat/ })).toBeOnTheScreen();
   });

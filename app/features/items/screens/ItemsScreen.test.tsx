@@ -13,9 +13,11 @@ import {
   renderItemsTab,
 } from '@test/itemLists';
 import { renderApp } from '@test/renderApp';
+import { failQueriesDuring } from '@test/testContext';
 import {
   fillField,
   fireAndFlush,
+  openSpaceEditor,
   openTab,
   pressButton,
   pressRadio,
@@ -116,9 +118,7 @@ it('drops the filter of a deleted space', async () => {
   await pressButton('Space: All spaces');
   await pressRadio('Desk');
   await openTab('Spaces');
-  await pressButton(/^Desk/);
-  await pressButton('More');
-  await pressButton('Edit space');
+  await openSpaceEditor('Desk');
   await pressButton('Delete space');
   await pressButton('Move 1 item and delete Desk');
 
@@ -192,10 +192,7 @@ it('keeps the filters across a tab switch', async () => {
 
 it('recovers from a failed read with Try again', async () => {
   const { database } = await renderApp(SEED);
-  jest
-    .spyOn(database, 'queryRows')
-    .mockRejectedValueOnce(new Error('disk I/O error'));
-  await openTab('Items');
+  await failQueriesDuring(database, () => openTab('Items'));
 
   await pressButton('Try again');
 

@@ -5,6 +5,7 @@ import { PRICE_SCALE } from '@app/domain/price';
 import { buildItem, CLOSET, DESK, getTimestampDaysAgo } from '@test/factories';
 import { getListedNames, selectItems } from '@test/itemLists';
 import { renderApp } from '@test/renderApp';
+import { failQueriesDuring } from '@test/testContext';
 import { fillField, pressButton, pressRadio } from '@test/userActions';
 
 const COAT = buildItem({ name: 'Coat', createdAt: getTimestampDaysAgo(1) });
@@ -117,11 +118,7 @@ it('lists an item that was added to the space', async () => {
 
 it('recovers from a failed read with Try again', async () => {
   const { database } = await renderApp({ items: [COAT, SCARF] });
-  const queryRows = jest
-    .spyOn(database, 'queryRows')
-    .mockRejectedValue(new Error('disk I/O error'));
-  await pressButton(/^Closet/);
-  queryRows.mockRestore();
+  await failQueriesDuring(database, () => pressButton(/^Closet/));
 
   await pressButton('Try again');
 

@@ -6,8 +6,10 @@ import { CLOSET } from '@test/factories';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { openQuickAdd, submitName, takePhotos } from '@test/quickAddActions';
 import { renderApp, restartApp } from '@test/renderApp';
+import { suspendNextCall } from '@test/suspendNextCall';
 import { failNextCommit, listPhotoFiles } from '@test/testContext';
 import {
+  discardChanges,
   fillField,
   flushUpdates,
   pressButton,
@@ -42,23 +44,6 @@ async function choosePhotos(services, photoCount: number) {
     paths,
   });
   await pressButton('Choose photos');
-}
-
-/** Suspends the next call of `mock`. Returns a function that resumes it. */
-function suspendNextCall(mock: jest.Mock) {
-  const implementation = mock.getMockImplementation();
-  let resumeCall;
-  const resumption = new Promise(resolve => (resumeCall = resolve));
-  mock.mockImplementationOnce(async (...callArguments) => {
-    await resumption;
-    return implementation(...callArguments);
-  });
-  return () => flushUpdates(resumeCall);
-}
-
-async function discardPhotos() {
-  await pressButton('Cancel');
-  await pressButton('Discard');
 }
 
 async function listItemNames(database) {
@@ -442,7 +427,7 @@ describe('Cancel', () => {
     const { services, database } = await renderNamingStep(3);
     await submitName('Scarf');
 
-    await discardPhotos();
+    await discardChanges();
 
     const [{ photoPath }] = await loadAllItems(database);
     expect(await listPhotoFiles(services)).toEqual([photoPath]);
@@ -453,7 +438,7 @@ describe('Cancel', () => {
     const resumeResize = suspendNextCall(services.imageResizer.resizeImage);
     await choosePhotos(services, 3);
 
-    await discardPhotos();
+    await discardChanges();
     await resumeResize();
 
     expect(listImageFiles(services)).toEqual([]);
@@ -464,7 +449,7 @@ describe('Cancel', () => {
     const resumeCapture = suspendNextCall(services.capturePhoto);
     await takePhotos(1);
 
-    await discardPhotos();
+    await discardChanges();
     await resumeCapture();
 
     expect(listImageFiles(services)).toEqual([]);
@@ -487,7 +472,7 @@ describe('Cancel', () => {
     await choosePhotos(services, 2);
     await pressButton('Done');
 
-    await discardPhotos();
+    await discardChanges();
     await resumeResize();
 
     expect(await loadAllItems(database)).toEqual([]);

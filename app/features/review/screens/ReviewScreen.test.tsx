@@ -20,10 +20,12 @@ import {
   buildUnusedItem,
   buildUnusedItems,
 } from '@test/reviewFactories';
+import { failQueriesDuring } from '@test/testContext';
 import {
   advanceTimers,
   fireAndFlush,
   flushUpdates,
+  openSpaceEditor,
   openTab,
   pressButton,
   pressRadio,
@@ -92,11 +94,7 @@ describe('the queue', () => {
 
   it('recovers from a failed read with "Try again"', async () => {
     const { database } = await renderApp({ items: [buildUnusedItem()] });
-    const queryRows = jest
-      .spyOn(database, 'queryRows')
-      .mockRejectedValue(new Error('disk I/O error'));
-    await openTab('Review');
-    queryRows.mockRestore();
+    await failQueriesDuring(database, () => openTab('Review'));
 
     await pressButton('Try again');
 
@@ -244,9 +242,7 @@ describe('the space filter', () => {
   it('is cleared when its space is deleted', async () => {
     await renderFilteredReview('Kitchen');
     await openTab('Spaces');
-    await pressButton(/^Kitchen/);
-    await pressButton('More');
-    await pressButton('Edit space');
+    await openSpaceEditor('Kitchen');
 
     await pressButton('Delete space');
     await pressButton('Delete');

@@ -2,13 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { findItem } from '@app/db/repositories/itemRepository';
 import { buildItem } from '@test/factories';
-import { renderApp } from '@test/renderApp';
+import { renderTab } from '@test/renderApp';
 import type { Seed } from '@test/testContext';
-import { fillField, openTab, pressButton, pressRadio } from '@test/userActions';
+import { fillField, pressButton, pressRadio } from '@test/userActions';
 
 async function openCurrencies(seed?: Seed) {
-  const app = await renderApp(seed);
-  await openTab('Settings');
+  const app = await renderTab('Settings', seed);
   await pressButton(/^Currency/);
   return app;
 }

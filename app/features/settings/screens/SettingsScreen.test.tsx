@@ -5,29 +5,22 @@ import { getSettings } from '@app/db/repositories/settingsRepository';
 import { SWATCHES } from '@app/theme/theme';
 import { buildItem, getTimestampDaysAgo, NOW } from '@test/factories';
 import { isReminderSwitchOn } from '@test/reminderActions';
-import { renderApp } from '@test/renderApp';
+import { renderTab } from '@test/renderApp';
 import { setTimeZone } from '@test/setTimeZone';
-import { failNextCommit, type Seed } from '@test/testContext';
+import { failNextCommit } from '@test/testContext';
 import {
   fireAndFlush,
-  openTab,
   pickDateTime,
   pressButton,
   pressRadio,
 } from '@test/userActions';
-
-async function renderSettings(seed?: Seed) {
-  const app = await renderApp(seed);
-  await openTab('Settings');
-  return app;
-}
 
 function getButton(name: string) {
   return screen.getByRole('button', { name });
 }
 
 it('shows the defaults on a fresh install', async () => {
-  await renderSettings();
+  await renderTab('Settings');
 
   expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
   expect(isReminderSwitchOn()).toBe(false);
@@ -37,7 +30,7 @@ it('shows the defaults on a fresh install', async () => {
 });
 
 it('applies a new accent at once', async () => {
-  await renderSettings();
+  await renderTab('Settings');
 
   await pressRadio('Indigo');
 
@@ -47,7 +40,7 @@ it('applies a new accent at once', async () => {
 });
 
 it('restores the stored value and explains when a save fails', async () => {
-  const { database } = await renderSettings();
+  const { database } = await renderTab('Settings');
   failNextCommit(database);
 
   await pressRadio('Dark');
@@ -58,7 +51,7 @@ it('restores the stored value and explains when a save fails', async () => {
 
 it('saves the local time that was picked', async () => {
   setTimeZone('Asia/Seoul');
-  const { database } = await renderSettings();
+  const { database } = await renderTab('Settings');
 
   await pressButton(/^Time of day/);
   await pickDateTime(new Date('2026-06-15T07:05:00+09:00'));
@@ -67,7 +60,7 @@ it('saves the local time that was picked', async () => {
 });
 
 it('unmounts the time picker when it asks to close', async () => {
-  await renderSettings();
+  await renderTab('Settings');
   await pressButton(/^Time of day/);
 
   await fireAndFlush(screen.getByTestId('date-time-picker'), 'close');
@@ -80,19 +73,19 @@ it.each([
   ['Today', NOW],
   ['3 days ago', getTimestampDaysAgo(3)],
 ])('shows the last backup as "%s"', async (expectedText, lastBackupAt) => {
-  await renderSettings({ settings: { lastBackupAt } });
+  await renderTab('Settings', { settings: { lastBackupAt } });
 
   expect(getButton(`Backup & Restore, ${expectedText}`)).toBeOnTheScreen();
 });
 
 it('shows the version and the build number', async () => {
-  await renderSettings();
+  await renderTab('Settings');
 
   expect(screen.getByText('Tuckaway 1.2.3 (45)')).toBeOnTheScreen();
 });
 
 it('says on the Privacy screen what leaves the phone', async () => {
-  await renderSettings();
+  await renderTab('Settings');
 
   await pressButton('Privacy');
 
@@ -104,7 +97,7 @@ it('says on the Privacy screen what leaves the phone', async () => {
 });
 
 it('opens Backup & Restore from the Privacy screen', async () => {
-  await renderSettings();
+  await renderTab('Settings');
   await pressButton('Privacy');
 
   await pressButton('Open Backup & Restore');
@@ -121,7 +114,7 @@ describe('Clear organized items', () => {
   ];
 
   it('asks for confirmation with the count', async () => {
-    await renderSettings({ items });
+    await renderTab('Settings', { items });
 
     await pressButton('Clear organized items, 2');
 
@@ -129,7 +122,7 @@ describe('Clear organized items', () => {
   });
 
   it('deletes only the organized items', async () => {
-    const { database } = await renderSettings({ items });
+    const { database } = await renderTab('Settings', { items });
 
     await pressButton('Clear organized items, 2');
     await pressButton('Delete');
@@ -139,7 +132,7 @@ describe('Clear organized items', () => {
   });
 
   it('deletes nothing when cancelled', async () => {
-    await renderSettings({ items });
+    await renderTab('Settings', { items });
 
     await pressButton('Clear organized items, 2');
     await pressButton('Cancel');
@@ -148,7 +141,7 @@ describe('Clear organized items', () => {
   });
 
   it('explains a failed delete', async () => {
-    const { database } = await renderSettings({ items });
+    const { database } = await renderTab('Settings', { items });
     failNextCommit(database);
 
     await pressButton('Clear organized items, 2');
@@ -158,7 +151,7 @@ describe('Clear organized items', () => {
   });
 
   it('is disabled without organized items', async () => {
-    await renderSettings({ items: [keptItem] });
+    await renderTab('Settings', { items: [keptItem] });
 
     expect(getButton('Clear organized items, 0')).toBeDisabled();
   });

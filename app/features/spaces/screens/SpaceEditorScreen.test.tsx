@@ -6,13 +6,16 @@ import { SWATCHES } from '@app/theme/theme';
 import { buildItem, CLOSET, DESK } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { failNextCommit } from '@test/testContext';
-import { fillField, pressButton, pressRadio } from '@test/userActions';
+import {
+  fillField,
+  openSpaceEditor,
+  pressButton,
+  pressRadio,
+} from '@test/userActions';
 
 async function openClosetEditor(seed = {}) {
   const app = await renderApp({ spaces: [CLOSET], ...seed });
-  await pressButton(/^Closet/);
-  await pressButton('More');
-  await pressButton('Edit space');
+  await openSpaceEditor('Closet');
   return app;
 }
 

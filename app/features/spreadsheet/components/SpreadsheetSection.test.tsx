@@ -2,17 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { buildItem } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import { openTab, pressButton } from '@test/userActions';
+import { openBackupScreen, pressButton } from '@test/userActions';
 
-async function openBackupScreen(seed = { items: [buildItem()] }) {
+async function renderBackupScreen(seed = { items: [buildItem()] }) {
   const { services } = await renderApp(seed);
-  await openTab('Settings');
-  await pressButton(/^Backup & Restore/);
+  await openBackupScreen();
   return services;
 }
 
 it('passes a CSV file with the items to the save dialog', async () => {
-  const { documentPicker, fileStorage } = await openBackupScreen();
+  const { documentPicker, fileStorage } = await renderBackupScreen();
   let savedText;
   documentPicker.saveDocument.mockImplementation(async path => {
     savedText = await fileStorage.readText(path);
@@ -32,7 +31,7 @@ it.each([
 ])(
   'deletes the temporary file of a %s export',
   async (_result, saveDocument) => {
-    const { documentPicker, fileStorage } = await openBackupScreen();
+    const { documentPicker, fileStorage } = await renderBackupScreen();
     documentPicker.saveDocument.mockImplementation(saveDocument);
 
     await pressButton(/^Export a spreadsheet/);
@@ -43,7 +42,7 @@ it.each([
 );
 
 it('does not report a cancelled export as saved', async () => {
-  const { documentPicker } = await openBackupScreen();
+  const { documentPicker } = await renderBackupScreen();
   documentPicker.saveDocument.mockResolvedValue('cancelled');
 
   await pressButton(/^Export a spreadsheet/);
@@ -52,7 +51,7 @@ it('does not report a cancelled export as saved', async () => {
 });
 
 it('reports full storage when the export cannot be written', async () => {
-  const { fileStorage } = await openBackupScreen();
+  const { fileStorage } = await renderBackupScreen();
   jest.spyOn(fileStorage, 'writeText').mockRejectedValue(new Error('ENOSPC'));
 
   await pressButton(/^Export a spreadsheet/);
@@ -60,8 +59,8 @@ it('reports full storage when the export cannot be written', async () => {
   expect(screen.getByText(/out of storage/)).toBeOnTheScreen();
 });
 
-it('says that an empty home has nothing to export', async () => {
-  await openBackupScreen({ items: [] });
+it('says that there are no items to export', async () => {
+  await renderBackupScreen({ items: [] });
 
   await pressButton(/^Export a spreadsheet/);
 
@@ -71,7 +70,7 @@ it('says that an empty home has nothing to export', async () => {
 });
 
 it('reports a file that the picker cannot copy', async () => {
-  const { documentPicker } = await openBackupScreen();
+  const { documentPicker } = await renderBackupScreen();
   documentPicker.pickDocument.mockRejectedValue(
     new Error('keepLocalCopy failed'),
   );

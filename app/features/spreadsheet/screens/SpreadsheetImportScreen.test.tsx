@@ -10,9 +10,9 @@ import {
 } from '@test/spreadsheets';
 import { failNextCommit } from '@test/testContext';
 import {
-  fireAndFlush,
-  openTab,
+  openBackupScreen,
   pressButton,
+  pressCheckbox,
   pressRadio,
 } from '@test/userActions';
 
@@ -25,8 +25,7 @@ async function setPickedFile(services, content) {
 async function openPreview(content, seed = {}) {
   const app = await renderApp(seed);
   await setPickedFile(app.services, content);
-  await openTab('Settings');
-  await pressButton(/^Backup & Restore/);
+  await openBackupScreen();
   await pressButton(/^Import a spreadsheet/);
   return app;
 }
@@ -144,10 +143,7 @@ describe('columns', () => {
     const app = await openPreview('Name,Room,Brand,Color\nLamp,Den,Acme,Red');
 
     await pressButton('Memo, Brand, Color');
-    await fireAndFlush(
-      screen.getByRole('checkbox', { name: 'Brand, Acme' }),
-      'press',
-    );
+    await pressCheckbox('Brand, Acme');
     await pressButton('Done');
     await pressButton('Import 1 item');
 

@@ -4,8 +4,8 @@ import { Rect } from 'react-native-svg';
 import { PRICE_SCALE } from '@app/domain/price';
 import tokens from '@app/theme/tokens.json';
 import { buildItem, CLOSET, DESK, getTimestampDaysAgo } from '@test/factories';
-import { renderApp } from '@test/renderApp';
-import type { Seed } from '@test/testContext';
+import { renderApp, renderTab } from '@test/renderApp';
+import { failQueriesDuring } from '@test/testContext';
 import { flushUpdates, openTab, pressButton } from '@test/userActions';
 
 const COAT = buildItem({ name: 'Coat', createdAt: getTimestampDaysAgo(40) });
@@ -20,13 +20,7 @@ const SKIS = buildItem({
   status: 'organized',
   disposalMethod: 'sold',
 });
-const HOME = { spaces: [CLOSET, DESK], items: [COAT, LAMP, MEDAL, SKIS] };
-
-async function renderStats(seed: Seed) {
-  const app = await renderApp(seed);
-  await openTab('Stats');
-  return app;
-}
+const SEED = { spaces: [CLOSET, DESK], items: [COAT, LAMP, MEDAL, SKIS] };
 
 function queryButton(name: string | RegExp) {
   return screen.queryByRole('button', { name });
@@ -39,14 +33,14 @@ function listBarColors(chartName: RegExp) {
 }
 
 it('shows the empty message instead of the charts with no items', async () => {
-  await renderStats({ spaces: [CLOSET] });
+  await renderTab('Stats', { spaces: [CLOSET] });
 
   expect(screen.getByText('Nothing to count yet')).toBeOnTheScreen();
   expect(screen.queryByText('By space')).not.toBeOnTheScreen();
 });
 
 it('counts organized items in the total and the charts', async () => {
-  await renderStats({ items: [COAT, SKIS] });
+  await renderTab('Stats', { items: [COAT, SKIS] });
 
   expect(queryButton('All items: 2')).toBeOnTheScreen();
   expect(
@@ -63,18 +57,18 @@ it.each([
   ['Let go by month: 1 in June', ['Skis']],
   ['Sold, 1 item', ['Skis']],
 ])('opens the items of "%s"', async (buttonName, expectedNames) => {
-  await renderStats(HOME);
+  await renderTab('Stats', SEED);
 
   await pressButton(buttonName);
 
-  const listedNames = HOME.items
+  const listedNames = SEED.items
     .map(item => item.name)
     .filter(name => queryButton(new RegExp(`^${name}`)));
   expect(listedNames).toEqual(expectedNames);
 });
 
 it('opens the detail of the oldest unused item', async () => {
-  await renderStats(HOME);
+  await renderTab('Stats', SEED);
 
   await pressButton('Oldest unused item: Coat, 40 days');
 
@@ -82,7 +76,7 @@ it('opens the detail of the oldest unused item', async () => {
 });
 
 it('values 2 units at 10 as 20', async () => {
-  await renderStats({
+  await renderTab('Stats', {
     items: [buildItem({ quantity: 2, unitPrice: 10 * PRICE_SCALE })],
   });
 
@@ -90,19 +84,19 @@ it('values 2 units at 10 as 20', async () => {
 });
 
 it('counts an item once, whatever its quantity', async () => {
-  await renderStats({ items: [buildItem({ quantity: 6 })] });
+  await renderTab('Stats', { items: [buildItem({ quantity: 6 })] });
 
   expect(queryButton('All items: 1')).toBeOnTheScreen();
 });
 
 it('hides the value if no item has a price', async () => {
-  await renderStats(HOME);
+  await renderTab('Stats', SEED);
 
   expect(screen.queryByText('Value of what you own')).not.toBeOnTheScreen();
 });
 
 it('keeps the disposal figures after the last item is cleared', async () => {
-  await renderStats({ items: [SKIS] });
+  await renderTab('Stats', { items: [SKIS] });
 
   await openTab('Settings');
   await pressButton(/^Clear organized items/);
@@ -116,7 +110,7 @@ it('keeps the disposal figures after the last item is cleared', async () => {
 });
 
 it('resets the monthly total when the month changes', async () => {
-  const { services } = await renderStats({ items: [SKIS] });
+  const { services } = await renderTab('Stats', { items: [SKIS] });
 
   services.clock.setNow('2026-07-01T00:01:00.000Z');
   await flushUpdates(() => services.appLifecycle.emitForeground());
@@ -128,7 +122,7 @@ describe('with another accent color', () => {
   const accentHex = tokens.swatches.purple.light;
 
   it('keeps the fixed colors of the status segments', async () => {
-    await renderStats({ items: [COAT], settings: { accentHex } });
+    await renderTab('Stats', { items: [COAT], settings: { accentHex } });
 
     expect(listBarColors(/^Closet/)).toEqual([
       tokens.status.stored.graphic.light,
@@ -136,7 +130,7 @@ describe('with another accent color', () => {
   });
 
   it('applies the accent to the total of a bar', async () => {
-    await renderStats({ items: [COAT], settings: { accentHex } });
+    await renderTab('Stats', { items: [COAT], settings: { accentHex } });
 
     expect(within(queryButton(/^Closet/)).getByText('1')).toHaveStyle({
       color: accentHex,
@@ -144,19 +138,15 @@ describe('with another accent color', () => {
   });
 
   it('applies the accent to the monthly bars', async () => {
-    await renderStats({ items: [SKIS], settings: { accentHex } });
+    await renderTab('Stats', { items: [SKIS], settings: { accentHex } });
 
     expect(listBarColors(/^Let go by month/).at(-1)).toBe(accentHex);
   });
 });
 
 it('retries a failed read', async () => {
-  const { database } = await renderApp(HOME);
-  const querySpy = jest
-    .spyOn(database, 'queryRows')
-    .mockRejectedValue(new Error('disk I/O error'));
-  await openTab('Stats');
-  querySpy.mockRestore();
+  const { database } = await renderApp(SEED);
+  await failQueriesDuring(database, () => openTab('Stats'));
 
   await pressButton('Try again');
 
