@@ -42,7 +42,7 @@ describe.each([
     bytes => bytes.fill(0, 100, PAGE_BYTE_COUNT),
   ],
   [
-    'only its first page',
+    'zeros after its first page',
     'corrupt_database',
     bytes => bytes.fill(0, PAGE_BYTE_COUNT),
   ],

@@ -1,3 +1,5 @@
+import { loadDataset } from '@app/db/repositories/datasetRepository';
+
 import type { HeadlessApp } from './HeadlessApp';
 import {
   listExpectedPhotoTexts,
@@ -20,7 +22,7 @@ function addPhotoTexts(app: HeadlessApp, results: unknown[]) {
   });
 }
 
-export async function expectAppToMatchModel(app: HeadlessApp, model: Model) {
+async function expectQueriesToMatch(app: HeadlessApp, model: Model) {
   const queries = listExpectedQueries(model);
   const results = addPhotoTexts(app, await app.readSubscribedQueries(queries));
   const actualByQuery = {};
@@ -32,6 +34,23 @@ export async function expectAppToMatchModel(app: HeadlessApp, model: Model) {
   });
 
   expect(actualByQuery).toMatchObject(expectedByQuery);
+}
+
+async function expectStoredItemsToMatch(app: HeadlessApp, model: Model) {
+  const { items, statusChanges } = await loadDataset(
+    app.getDataContext().database,
+  );
+  const itemsWithHistory = items.map(item => ({
+    ...item,
+    history: statusChanges.filter(({ itemId }) => itemId === item.id).reverse(),
+  }));
+
+  expect(addPhotoTexts(app, itemsWithHistory)).toMatchObject(model.items);
+}
+
+export async function expectAppToMatchModel(app: HeadlessApp, model: Model) {
+  await expectQueriesToMatch(app, model);
+  await expectStoredItemsToMatch(app, model);
   expect(app.listFileTexts()).toEqual(listExpectedPhotoTexts(model));
   expect(app.services.crashReporter.captureException).not.toHaveBeenCalled();
 }

@@ -59,7 +59,6 @@ function listSpaceQueries(model: Model, spaceId: string): ExpectedQuery[] {
     ],
     ['getOwnedValue', spaceId, sumOwnedValue(items)],
     ['listContainerNames', spaceId, [...containerNames].filter(Boolean).sort()],
-    getDraftsQuery(model, 'quick_add', spaceId),
   ];
 }
 
@@ -90,7 +89,11 @@ export function listExpectedQueries(model: Model): ExpectedQuery[] {
     ['getDatasetCounts', undefined, datasetCounts],
     getItemListQuery(model),
     getDraftsQuery(model, 'editor', null),
-    ...model.spaces.flatMap(space => listSpaceQueries(model, space.id)),
-    ...model.items.flatMap(listItemQueries),
+    ...model.spaces.map(({ id }) => getDraftsQuery(model, 'quick_add', id)),
+    // Every write refetches each of these, so only a few stay subscribed.
+    ...model.spaces
+      .slice(0, 1)
+      .flatMap(({ id }) => listSpaceQueries(model, id)),
+    ...model.items.slice(0, 2).flatMap(listItemQueries),
   ];
 }
