@@ -1,5 +1,5 @@
 /** After a `kill`, no later call takes effect either, cleanup included. */
-export type FaultKind = 'full disk' | 'kill';
+type FaultKind = 'full disk' | 'kill';
 
 /**
  * Runs `scenario` once for each file, image, archive and database call that it makes

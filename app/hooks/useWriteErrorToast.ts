@@ -1,6 +1,7 @@
 import { useOverlays } from '@app/components/overlays/OverlayContext';
+import type { EndpointError } from '@app/redux/api';
 
-export function describeWriteError(error: { code?: string }): string {
+export function describeWriteError(error: EndpointError): string {
   switch (error.code) {
     case 'storage_full':
       return 'Your phone is out of storage, so nothing was changed. Free up some room, then try again.';
@@ -12,7 +13,7 @@ export function describeWriteError(error: { code?: string }): string {
 }
 
 /** Returns a function that tells the user why a mutation failed. */
-export function useWriteErrorToast(): (error: { code?: string }) => void {
+export function useWriteErrorToast(): (error: EndpointError) => void {
   const { showToast } = useOverlays();
   return error => {
     showToast({ message: describeWriteError(error) });

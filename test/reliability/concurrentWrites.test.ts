@@ -9,7 +9,7 @@ import {
   createSeededApp,
   launchSeededApp,
   QUICK_ADD_DRAFT,
-} from './seededHome';
+} from './seededApp';
 
 const itemIds = [COAT.id];
 const DISPOSAL = { itemIds, disposalMethod: 'sold' };

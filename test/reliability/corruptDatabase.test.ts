@@ -5,7 +5,7 @@ import { restoreIntoNewDatabase } from '@app/db/backup/restoreIntoNewDatabase';
 import { buildBackupFile, restoreFile } from '../backupFiles';
 import { restoreBackup } from './fileTransfers';
 import type { HeadlessApp } from './HeadlessApp';
-import { COAT, createSeededApp } from './seededHome';
+import { COAT, createSeededApp } from './seededApp';
 
 // From SQLite's file format.
 const PAGE_BYTE_COUNT = 4096;

@@ -1,6 +1,6 @@
 import { forEachFault } from '../injectFault';
 import { HeadlessApp } from './HeadlessApp';
-import { createSeededApp } from './seededHome';
+import { createSeededApp } from './seededApp';
 
 const deleteDatabase = storage => storage.deletePath(storage.databasePath);
 const truncateDatabase = storage => storage.writeText(storage.databasePath, '');

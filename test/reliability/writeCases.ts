@@ -10,7 +10,7 @@ import {
   restoreBackup,
 } from './fileTransfers';
 import type { HeadlessApp } from './HeadlessApp';
-import { COAT, ORGANIZED_LAMP, QUICK_ADD_DRAFT } from './seededHome';
+import { COAT, ORGANIZED_LAMP, QUICK_ADD_DRAFT } from './seededApp';
 
 export type WriteCase = {
   /** Starts with the name of the endpoint. */

@@ -4,7 +4,7 @@ import { api } from '@app/redux/api';
 import { loadStoredData } from '../backupFiles';
 import { forEachFault } from '../injectFault';
 import type { HeadlessApp } from './HeadlessApp';
-import { launchSeededApp } from './seededHome';
+import { launchSeededApp } from './seededApp';
 import { WRITE_CASES, type WriteCase } from './writeCases';
 
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;

@@ -1,6 +1,7 @@
 import type { Item } from '@app/domain/item';
-import { PHOTO_DIRECTORY_NAME } from '@app/domain/photoPath';
 import type { FileStorage } from '@app/services/FileStorage';
+
+import { listPhotoFilePaths } from '../writes/photoFiles';
 
 export type ItemPhotos = {
   /** Each `photoPath` that has a file. */
@@ -14,11 +15,8 @@ export async function findItemPhotos(
   baseDirectory: string,
   items: Item[],
 ): Promise<ItemPhotos> {
-  const fileNames = await fileStorage.listDirectory(
-    `${baseDirectory}/${PHOTO_DIRECTORY_NAME}`,
-  );
   const existingPaths = new Set(
-    fileNames.map(fileName => `${PHOTO_DIRECTORY_NAME}/${fileName}`),
+    await listPhotoFilePaths(fileStorage, baseDirectory),
   );
   const referencedPaths = items.flatMap(item => item.photoPath ?? []);
   const photoPaths = referencedPaths.filter(path => existingPaths.has(path));

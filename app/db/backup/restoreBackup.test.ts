@@ -43,7 +43,7 @@ const SEED = {
   settings: { theme: 'dark' },
 };
 
-it('round-trips generated homes', () =>
+it('round-trips generated datasets', () =>
   fc.assert(
     fc.asyncProperty(
       datasetArbitrary,
@@ -84,7 +84,7 @@ it('restores the checked-in version 1 backup', async () => {
   });
 });
 
-it('restores a backup over the home that it was made from', async () => {
+it('restores a backup over the dataset that it was made from', async () => {
   const context = await openTestContext(SEED);
   const { bytes } = await saveBackupFile(context);
   const expectedData = await loadStoredData(context);

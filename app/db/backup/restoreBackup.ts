@@ -9,10 +9,12 @@ import {
   buildDatasetDeletes,
   buildDatasetInserts,
 } from '../repositories/datasetRepository';
-import { listDraftPhotoPaths } from '../repositories/draftRepository';
-import { listItemPhotoPaths } from '../repositories/itemRepository';
 import { buildSettingsUpsert } from '../repositories/settingsRepository';
-import { deletePhotos, getPhotoDirectory } from '../writes/photoFiles';
+import {
+  deletePhotos,
+  getPhotoDirectory,
+  listReferencedPhotoPaths,
+} from '../writes/photoFiles';
 import type { StagedBackup } from './stageBackup';
 
 const PROGRESS_BEFORE_COMMIT = 0.6;
@@ -49,10 +51,7 @@ export async function restoreBackup(
   const { database, fileStorage } = context;
   // A corrupt database is quarantined by `restoreIntoNewDatabase`, never overwritten.
   await assertDatabaseIntegrity(database);
-  const oldPhotoPaths = [
-    ...(await listItemPhotoPaths(database)),
-    ...(await listDraftPhotoPaths(database)),
-  ];
+  const oldPhotoPaths = await listReferencedPhotoPaths(database);
   const newPhotoPaths = new Map<string, string>();
   try {
     await fileStorage.createDirectory(getPhotoDirectory(fileStorage));

@@ -8,7 +8,7 @@ import { openTestContext } from '@test/testContext';
 import { loadDataset } from '../repositories/datasetRepository';
 import { markItemsUsed } from './itemUpdates';
 
-function assertForGeneratedHomes(check: (context) => Promise<void>) {
+function assertForGeneratedDatasets(check: (context) => Promise<void>) {
   return fc.assert(
     fc.asyncProperty(
       datasetArbitrary.filter(({ items }) => items.length > 0),
@@ -18,8 +18,8 @@ function assertForGeneratedHomes(check: (context) => Promise<void>) {
   );
 }
 
-it('changes nothing when a generated home imports its own export', () =>
-  assertForGeneratedHomes(async context => {
+it('changes nothing when a generated dataset imports its own export', () =>
+  assertForGeneratedDatasets(async context => {
     const dataset = await loadDataset(context.database);
 
     const { plan } = await importFile(context, await exportFile(context));
@@ -28,8 +28,8 @@ it('changes nothing when a generated home imports its own export', () =>
     expect(await loadDataset(context.database)).toEqual(dataset);
   }));
 
-it('recreates the items of a generated home in an empty one', () =>
-  assertForGeneratedHomes(async context => {
+it('recreates the items of a generated dataset in an empty one', () =>
+  assertForGeneratedDatasets(async context => {
     const exportedItems = await loadItemValues(context);
     const csv = await exportFile(context);
 

@@ -6,6 +6,7 @@ import {
 } from '@app/domain/photoPath';
 import type { FileStorage } from '@app/services/FileStorage';
 import type { ResizeOptions } from '@app/services/photoServices';
+import type { SqlDatabase, SqlStatement } from '@app/services/SqlDatabase';
 
 import { assertDatabaseIntegrity } from '../assertDatabaseIntegrity';
 import type { DataContext, DataServices } from '../DataContext';
@@ -91,19 +92,39 @@ export async function copyPhoto(
   return photoPath;
 }
 
+/** Returns the `photoPath` of each file in the photo directory under `baseDirectory`. */
+export async function listPhotoFilePaths(
+  fileStorage: FileStorage,
+  baseDirectory: string,
+): Promise<string[]> {
+  const fileNames = await fileStorage.listDirectory(
+    `${baseDirectory}/${PHOTO_DIRECTORY_NAME}`,
+  );
+  return fileNames.map(fileName => `${PHOTO_DIRECTORY_NAME}/${fileName}`);
+}
+
+/** Returns the `photoPath` of each item and draft that matches `condition`. */
+export async function listReferencedPhotoPaths(
+  database: SqlDatabase,
+  condition?: SqlStatement,
+): Promise<string[]> {
+  return [
+    ...(await listItemPhotoPaths(database, condition)),
+    ...(await listDraftPhotoPaths(database, condition)),
+  ];
+}
+
 /** Deletes the photo files that no item or draft references, as an interrupted write leaves. */
 export async function deleteOrphanPhotos(context: DataContext): Promise<void> {
   const { database, fileStorage } = context;
-  const fileNames = await fileStorage.listDirectory(
-    getPhotoDirectory(fileStorage),
+  const filePaths = await listPhotoFilePaths(
+    fileStorage,
+    fileStorage.documentDirectory,
   );
-  const referencedPaths = new Set([
-    ...(await listItemPhotoPaths(database)),
-    ...(await listDraftPhotoPaths(database)),
-  ]);
-  const orphanPaths = fileNames
-    .map(fileName => `${PHOTO_DIRECTORY_NAME}/${fileName}`)
-    .filter(path => !referencedPaths.has(path) && isPhotoPath(path));
+  const referencedPaths = new Set(await listReferencedPhotoPaths(database));
+  const orphanPaths = filePaths.filter(
+    path => !referencedPaths.has(path) && isPhotoPath(path),
+  );
   if (orphanPaths.length > 0) {
     await assertDatabaseIntegrity(database);
     await deletePhotos(context, orphanPaths);

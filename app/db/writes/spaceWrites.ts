@@ -9,13 +9,11 @@ import type { DataContext } from '../DataContext';
 import {
   buildDraftsDelete,
   buildSpaceDraftsMove,
-  listDraftPhotoPaths,
 } from '../repositories/draftRepository';
 import {
   buildItemsDelete,
   buildSpaceCondition,
   buildSpaceItemsMove,
-  listItemPhotoPaths,
 } from '../repositories/itemRepository';
 import {
   buildSortOrderUpdate,
@@ -23,7 +21,7 @@ import {
   buildSpaceUpsert,
   listSpaces,
 } from '../repositories/spaceRepository';
-import { deletePhotos } from './photoFiles';
+import { deletePhotos, listReferencedPhotoPaths } from './photoFiles';
 
 /** Creates or updates the space `spaceId`, so repeating a call creates no duplicate. */
 export async function saveSpace(
@@ -59,14 +57,13 @@ export async function deleteSpace(
 ): Promise<void> {
   const { database } = context;
   const isInSpace = buildSpaceCondition(spaceId);
-  const itemPhotoPaths = await listItemPhotoPaths(database, isInSpace);
-  const draftPhotoPaths = await listDraftPhotoPaths(database, isInSpace);
+  const photoPaths = await listReferencedPhotoPaths(database, isInSpace);
   await database.executeBatch([
     buildItemsDelete(isInSpace),
     buildDraftsDelete(isInSpace),
     buildSpaceDelete(spaceId),
   ]);
-  await deletePhotos(context, [...itemPhotoPaths, ...draftPhotoPaths]);
+  await deletePhotos(context, photoPaths);
 }
 
 /** Moves the items and drafts of `sourceSpaceId` to `targetSpaceId`, and deletes the source. */

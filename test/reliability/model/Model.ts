@@ -2,7 +2,7 @@
 
 export const STATUSES = ['stored', 'to_organize', 'keepsake', 'organized'];
 
-export type ModelSpace = { id: string; name: string };
+type ModelSpace = { id: string; name: string };
 
 export type ModelItem = {
   id: string;

@@ -6,17 +6,16 @@ import { createId } from '@app/domain/id';
 import { toOperationError } from '@app/domain/operationError';
 import type { BatchAction, BatchPhoto } from '@app/domain/photoBatch';
 import { useWriteErrorToast } from '@app/hooks/useWriteErrorToast';
+import type { EndpointError } from '@app/redux/api';
 import {
   useDeleteDraftsMutation,
   useSaveDraftPhotoMutation,
 } from '@app/redux/endpoints/drafts';
 import { useServices } from '@app/services/ServicesContext';
 
-type ImportError = { code?: string };
-
 export type PhotoImports = {
   /** One for each photo that failed since `clearErrors`. */
-  errors: ImportError[];
+  errors: EndpointError[];
   clearErrors(): void;
   /** Adds a photo to the batch now, and saves it as a draft once its temporary file exists. */
   addPhoto(sourcePath: Promise<string>): void;
@@ -25,7 +24,7 @@ export type PhotoImports = {
   /** Deletes the drafts and files of the photos, at any stage of their import. `onError` defaults to a toast. */
   discardPhotos(
     ids: string[],
-    onError?: (error: ImportError) => void,
+    onError?: (error: EndpointError) => void,
   ): Promise<void>;
 };
 
@@ -37,13 +36,13 @@ export function usePhotoImports(
   const showWriteError = useWriteErrorToast();
   const [saveDraftPhoto] = useSaveDraftPhotoMutation();
   const [deleteDrafts] = useDeleteDraftsMutation();
-  const [errors, setErrors] = useState<ImportError[]>([]);
+  const [errors, setErrors] = useState<EndpointError[]>([]);
   // Only one import is in the write queue at a time, so a save never waits for the rest.
   const [enqueueImport] = useState(() => pLimit(1));
   const [importsById] = useState(new Map<string, Promise<string | null>>());
   const [discardedIds] = useState(new Set<string>());
 
-  function failImport(id: string, error: ImportError): null {
+  function failImport(id: string, error: EndpointError): null {
     if (!discardedIds.has(id)) {
       dispatch({ type: 'removed', id });
       setErrors(previousErrors => [...previousErrors, error]);
