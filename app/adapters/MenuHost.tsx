@@ -9,7 +9,7 @@ import {
   useImperativeHandle,
   useRef,
 } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MenuAction, MenuOptions } from '@app/services/DialogPresenter';
@@ -65,13 +65,20 @@ export function MenuHost({ ref, children }: Props): ReactElement {
   useImperativeHandle(ref, () => ({ showMenu }));
 
   return (
-    <ActionSheetProvider ref={providerRef}>
-      <>{children}</>
-    </ActionSheetProvider>
+    <>
+      {children}
+      {/* Not around `children`: on Android, each menu would reparent them and detach every screen. */}
+      <View style={styles.provider}>
+        <ActionSheetProvider ref={providerRef}>
+          <></>
+        </ActionSheetProvider>
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  provider: { position: 'absolute' },
   sheet: {
     alignSelf: 'center',
     width: '100%',
