@@ -28,11 +28,13 @@ export function PhotoField({
   return (
     <View style={styles.field}>
       {isAdding && (
-        <View style={[styles.frame, { backgroundColor: colors.fill }]}>
-          <ActivityIndicator
-            aria-label="Adding photo"
-            color={colors.textSecondary}
-          />
+        <View
+          accessible
+          role="progressbar"
+          aria-label="Adding photo"
+          style={[styles.frame, { backgroundColor: colors.fill }]}
+        >
+          <ActivityIndicator aria-hidden color={colors.textSecondary} />
         </View>
       )}
       {!isAdding && photoPath !== null && (

@@ -45,14 +45,11 @@ export function ItemListControls({
         onChange={status => onChangeFilter({ ...filter, status })}
       />
       <View style={styles.summary}>
-        <AppText
-          aria-live="polite"
-          variant="callout"
-          tone="textSecondary"
-          style={styles.count}
-        >
-          {pluralize(matchCount, 'item')}
-        </AppText>
+        <View aria-live="polite" collapsable={false} style={styles.count}>
+          <AppText variant="callout" tone="textSecondary">
+            {pluralize(matchCount, 'item')}
+          </AppText>
+        </View>
         <View style={styles.dropdowns}>
           <SpaceFilterButton
             spaces={spaces}

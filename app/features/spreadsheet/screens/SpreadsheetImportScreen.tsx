@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { HeaderButton } from '@app/components/HeaderButton';
 import { ScreenHeader } from '@app/components/ScreenHeader';
@@ -43,11 +43,14 @@ export function SpreadsheetImportScreen({
       );
     }
     return (
-      <ActivityIndicator
+      <View
+        accessible
+        role="progressbar"
         aria-label="Reading your file"
-        color={colors.textSecondary}
         style={styles.spinner}
-      />
+      >
+        <ActivityIndicator aria-hidden color={colors.textSecondary} />
+      </View>
     );
   }
 
@@ -69,5 +72,5 @@ export function SpreadsheetImportScreen({
 }
 
 const styles = StyleSheet.create({
-  spinner: { flex: 1 },
+  spinner: { flex: 1, justifyContent: 'center' },
 });
