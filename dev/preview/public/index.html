@@ -11,7 +11,7 @@
   <body>
     <div id="root"></div>
     <div id="launch-screen" class="shell">
-      <div class="phone"><img src="/icon.png" alt="Tuckaway" /></div>
+      <div class="phone" role="img" aria-label="Tuckaway"></div>
     </div>
   </body>
 </html>

@@ -24,10 +24,11 @@ html {
   scrollbar-width: none;
 }
 
-#launch-screen img {
-  width: 132px;
-  margin: auto;
-  border-radius: 30px;
+#launch-screen .phone {
+  background-image: url('/launch-logo.svg');
+  background-position: center;
+  background-repeat: no-repeat;
+  background-size: 160px;
 }
 
 .panel,
@@ -54,20 +55,23 @@ html {
       0 24px 60px #0004;
   }
 
-  /* White blended by difference is legible on both light and dark screens. */
   .status-bar,
   .home-indicator {
     position: absolute;
     display: flex;
-    mix-blend-mode: difference;
+    color: light-dark(#000, #fff);
     pointer-events: none;
+  }
+
+  /* The camera and the photo viewer are dark in both themes. */
+  .phone:has([aria-label='Name photos'], [aria-label='Close photo']) {
+    color-scheme: dark;
   }
 
   .status-bar {
     inset: 18px 30px auto 42px;
     gap: 4px;
     align-items: center;
-    color: #fff;
   }
 
   .status-bar time {
@@ -79,7 +83,7 @@ html {
     inset: auto 128px 8px;
     height: 5px;
     border-radius: 3px;
-    background: #fff;
+    background: currentColor;
   }
 
   .panel {

@@ -77,8 +77,80 @@ div:has(> input[role='switch']) {
   }
 
   &:has(:focus-visible) > :nth-child(1) {
-    outline: auto;
+    outline: var(--focus-ring);
+    outline-offset: 2px;
   }
+}
+
+/* React Navigation draws the back button as a tinted image and a label. */
+.phone a[aria-label$='back'] {
+  min-width: 44px;
+  min-height: 44px;
+  margin-right: 0;
+
+  [style*='background-image'] {
+    background-image: url('/chevron.svg') !important;
+  }
+
+  > :first-child {
+    margin-inline: 0 -2px;
+  }
+
+  /* The library picks a label by its measured width, which must not depend on that choice. */
+  [dir] {
+    max-width: none;
+    letter-spacing: -0.34px;
+  }
+}
+
+.phone select,
+.phone ::picker(select) {
+  appearance: base-select;
+}
+
+.phone select {
+  align-items: center;
+  padding-inline: 4px;
+  cursor: pointer;
+
+  &::picker-icon {
+    content: '';
+    width: 14px;
+    height: 14px;
+    background: light-dark(#62626a, #a3a3ab);
+    mask: url('/chevron.svg');
+    rotate: -90deg;
+  }
+
+  &::picker(select) {
+    max-height: 320px;
+    margin-block: 6px;
+    border: 0;
+    border-radius: 14px;
+    background: light-dark(#fff, #2c2c2f);
+    box-shadow: 0 8px 32px #0004;
+  }
+
+  option {
+    min-height: 44px;
+    padding-inline: 14px;
+  }
+}
+
+.phone {
+  --focus-ring: 2px solid light-dark(#0a776a, #3ccdb8);
+}
+
+/* Inset, because lists clip their rows. A text field shows its caret instead. */
+.phone :focus-visible:not(input, textarea) {
+  outline: var(--focus-ring);
+  outline-offset: -2px;
+  box-shadow: inset 0 0 0 4px light-dark(#fff, #000);
+}
+
+/* Gives the ring round corners, unless the control has a radius of its own. */
+:where(.phone :focus-visible) {
+  border-radius: 14px;
 }
 
 @media (min-width: 900px) {

@@ -13,9 +13,9 @@ export function PreviewShell({ children }: PropsWithChildren): ReactElement {
         {children}
         <div className="status-bar" aria-hidden>
           <time>9:41</time>
-          <Icon name="signal" size={16} color="white" />
-          <Icon name="wifi" size={17} color="white" />
-          <Icon name="battery" size={17} color="white" />
+          <Icon name="signal" size={16} color="currentColor" />
+          <Icon name="wifi" size={17} color="currentColor" />
+          <Icon name="battery" size={17} color="currentColor" />
         </div>
         <div className="home-indicator" />
         <NotificationBanner />
