@@ -5,7 +5,11 @@ import { getChromiumLaunchOptions } from './scripts/chromium';
 const port = Number(process.env.PREVIEW_PORT ?? 8790);
 
 export default defineConfig({
-  testDir: 'test/e2e',
+  testDir: 'test',
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testMatch: 'screens/screenshots.ts' },
+  ],
   fullyParallel: true,
   forbidOnly: true,
   timeout: 60_000,
