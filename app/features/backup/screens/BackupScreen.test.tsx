@@ -229,20 +229,28 @@ describe('restoring', () => {
     expect(screen.getByText('Last backup 3 days ago')).toBeOnTheScreen();
   });
 
-  it('says before and after how many photos are missing', async () => {
-    const { services } = await renderBackupScreen();
+  describe('a file that lacks a photo', () => {
     const kettle = buildItem({
       spaceId: KITCHEN.id,
       photoPath: createPhotoPath(),
     });
-    await pickBackup(services, buildBackupFile({ items: [TEAPOT, kettle] }));
-    expect(screen.getByText('1 photo is missing')).toBeOnTheScreen();
 
-    await pressButton('Replace everything');
+    beforeEach(async () => {
+      const { services } = await renderBackupScreen();
+      await pickBackup(services, buildBackupFile({ items: [TEAPOT, kettle] }));
+    });
 
-    expect(
-      screen.getByText(/1 photo was missing from the backup\.$/),
-    ).toBeOnTheScreen();
+    it('says so in the preview', () => {
+      expect(screen.getByText('1 photo is missing')).toBeOnTheScreen();
+    });
+
+    it('says so in the result', async () => {
+      await pressButton('Replace everything');
+
+      expect(
+        screen.getByText(/1 photo was missing from the backup\.$/),
+      ).toBeOnTheScreen();
+    });
   });
 
   it('shows the result after the empty Spaces screen is replaced', async () => {

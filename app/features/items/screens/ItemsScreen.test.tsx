@@ -136,7 +136,7 @@ it('sorts by the order chosen in the menu', async () => {
   expect(getListedNames()).toEqual(['Coat', 'Étagère', 'Scarf']);
 });
 
-it('groups by status, with a heading for each status that has items', async () => {
+it('shows a heading for each status group that has items', async () => {
   await renderItemsTab(SEED);
 
   await pressButton('Sort: Newest');
@@ -146,6 +146,14 @@ it('groups by status, with a heading for each status that has items', async () =
     .getAllByRole('heading')
     .map(heading => heading.props.children);
   expect(headings.sort()).toEqual(['Keepsake', 'Stored']);
+});
+
+it('orders the rows by status when grouped', async () => {
+  await renderItemsTab(SEED);
+
+  await pressButton('Sort: Newest');
+  await pressButton('Group by status');
+
   expect(getListedNames()).toEqual(['Étagère', 'Coat', 'Scarf']);
 });
 
