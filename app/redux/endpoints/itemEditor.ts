@@ -4,11 +4,16 @@ import { findItem } from '@app/db/repositories/itemRepository';
 import { api } from '../api';
 import { defineRead } from '../queryFunctions';
 
-type EditorIds = { itemId: string; sourceItemId?: string };
+type EditorIds = {
+  itemId: string;
+  sourceItemId?: string;
+  /** Gives each editor its own cache entry, because the previous one is evicted on a timer. */
+  routeKey: string;
+};
 
 const itemEditorApi = api.injectEndpoints({
   endpoints: build => ({
-    // A snapshot: no write refetches it, and the next editor never gets it from the cache.
+    // A snapshot: no write refetches it.
     getEditorRecords: build.query({
       queryFn: defineRead(
         async ({ database }, { itemId, sourceItemId }: EditorIds) => ({

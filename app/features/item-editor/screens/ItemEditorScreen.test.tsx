@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { loadAllItems } from '@app/db/repositories/itemRepository';
@@ -387,10 +387,13 @@ describe('Duplicate', () => {
   });
 });
 
-it('opens with the values of the previous save', async () => {
+it('opens with the saved values immediately after a save', async () => {
   await renderItemEditor();
   await fillField('Name', 'Raincoat');
-  await pressButton('Save');
+  // Advances no timer, so the cache entry of the first editor still exists.
+  await act(async () =>
+    fireEvent.press(screen.getByRole('button', { name: 'Save' })),
+  );
 
   await pressButton('Edit');
 

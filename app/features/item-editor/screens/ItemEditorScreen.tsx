@@ -25,7 +25,7 @@ export function ItemEditorScreen({
     currentData: records,
     isError,
     refetch,
-  } = useGetEditorRecordsQuery({ itemId, sourceItemId });
+  } = useGetEditorRecordsQuery({ itemId, sourceItemId, routeKey: route.key });
   const [nextItem, setNextItem] = useState<{
     id: string;
     fields: ItemFields;
