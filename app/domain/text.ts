@@ -7,7 +7,7 @@ export function sanitizeText(text: string): string {
   return text.replaceAll('\0', '').trim();
 }
 
-/** Folds case, accents and apostrophe styles, for searching and sorting. */
+/** Folds case, accents and apostrophe styles, for searching. */
 export function toSearchKey(text: string): string {
   return text
     .normalize('NFKD')
@@ -16,6 +16,15 @@ export function toSearchKey(text: string): string {
     .toLowerCase()
     .replaceAll('ς', 'σ')
     .replace(/[‘’ʼ]/g, "'");
+}
+
+const SORT_KEY_DIGIT_COUNT = 8;
+
+/** Also zero-pads numbers, so that SQLite orders "Vol. 2" before "Vol. 10". */
+export function toSortKey(text: string): string {
+  return toSearchKey(text).replace(/\d+/g, digits =>
+    digits.padStart(SORT_KEY_DIGIT_COUNT, '0'),
+  );
 }
 
 /** Folds case in every script and keeps accents, for comparing names. */

@@ -127,6 +127,14 @@ describe('sort', () => {
     expect(names).toEqual(['apron', 'Bag', 'Étagère', 'Fan']);
   });
 
+  it('orders the numbers in names by value', async () => {
+    const names = await listNames([{ name: 'Vol. 10' }, { name: 'Vol. 2' }], {
+      order: { sort: 'name' },
+    });
+
+    expect(names).toEqual(['Vol. 2', 'Vol. 10']);
+  });
+
   it('puts the newest purchase first and missing dates last', async () => {
     const names = await listNames(
       [

@@ -1,7 +1,7 @@
 import { countDaysBetween, type Timestamp } from '@app/domain/calendarDate';
 import type { Item } from '@app/domain/item';
 import type { ItemTransition } from '@app/domain/itemTransitions';
-import { toSearchKey } from '@app/domain/text';
+import { compareNames, toSearchKey, toSortKey } from '@app/domain/text';
 import type { SqlDatabase, SqlStatement } from '@app/services/SqlDatabase';
 
 import {
@@ -50,7 +50,7 @@ export function buildItemUpserts(items: Item[]): SqlStatement[] {
   const rows = items.map(item => {
     const unusedSince = item.lastUsedAt ?? item.createdAt;
     return {
-      nameKey: toSearchKey(item.name),
+      nameKey: toSortKey(item.name),
       searchKey: toSearchKey(`${item.name} ${item.containerName} ${item.memo}`),
       unusedDaysAtReview: item.lastReviewedAt
         ? countDaysBetween(unusedSince, item.lastReviewedAt)
@@ -150,20 +150,17 @@ export function listItemPhotoPaths(
   );
 }
 
-const nameCollator = new Intl.Collator('en', { numeric: true });
-
 export async function listContainerNames(
   database: SqlDatabase,
   spaceId: string,
+  condition: SqlStatement = sql`TRUE`,
 ): Promise<string[]> {
   const containerNames = await queryColumn<string>(
     database,
     sql`SELECT DISTINCT containerName FROM items INDEXED BY items_by_container
-      WHERE spaceId = ${spaceId} AND containerName <> ''`,
+      WHERE spaceId = ${spaceId} AND containerName <> '' AND ${condition}`,
   );
-  return containerNames.sort((left, right) =>
-    nameCollator.compare(left, right),
-  );
+  return containerNames.sort(compareNames);
 }
 
 /** Sums quantity × unitPrice over the items not organized. Null if no item has a price. */

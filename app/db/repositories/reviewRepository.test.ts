@@ -116,6 +116,17 @@ describe('listUndecidedItems', () => {
     expect(listNames(items).sort()).toEqual(['stored', 'to_organize']);
   });
 
+  it('lists the items of an interrupted space review last', async () => {
+    const { database } = await openQueue([
+      buildUnusedItem({ name: 'Decided', lastReviewedAt: NOW }),
+      buildHeldLongItem({ name: 'Undecided' }),
+    ]);
+
+    const items = await listUndecidedItems(database, criteria, 10);
+
+    expect(listNames(items)).toEqual(['Undecided', 'Decided']);
+  });
+
   it('excludes the items of other spaces', async () => {
     const { database } = await openQueue([buildItem({ spaceId: DESK.id })]);
 

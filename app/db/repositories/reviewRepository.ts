@@ -29,7 +29,7 @@ function countRows(
   return queryNumber(database, sql`SELECT count(*) ${fromClause}`);
 }
 
-/** Sorts by the timestamp that `reason` counts from, oldest first. */
+/** Sorts `unused` items by their last use and all others by their last review, oldest first. */
 async function listReviewItems(
   database: SqlDatabase,
   fromClause: SqlStatement,
@@ -40,7 +40,7 @@ async function listReviewItems(
     return [];
   }
   const orderTerms =
-    reason === 'held_long' ? sql`unreviewedSince, id` : sql`unusedSince, id`;
+    reason === 'unused' ? sql`unusedSince, id` : sql`unreviewedSince, id`;
   return queryRows(
     database,
     sql`SELECT ${REVIEW_ITEM_COLUMNS}, ${reason} AS reason
@@ -105,6 +105,7 @@ function buildUndecidedClause({
   return sql`${buildReviewableClause(spaceId)} AND NOT ${buildIdCondition(decidedItemIds)}`;
 }
 
+/** Lists the most recently reviewed last, so an interrupted space review resumes at its next item. */
 export function listUndecidedItems(
   database: SqlDatabase,
   criteria: SpaceReviewCriteria,

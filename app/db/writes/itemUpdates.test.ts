@@ -8,6 +8,7 @@ import {
   markItemsReviewed,
   markItemsUsed,
   markItemsUsedAndReviewed,
+  moveItems,
   revertUpdate,
 } from './itemUpdates';
 
@@ -45,4 +46,34 @@ it('reverts the fields and the history of a status change', async () => {
   await revertUpdate(context, record);
 
   expect(await loadDataset(context.database)).toEqual(expectedDataset);
+});
+
+it('moves an item into the container whose name differs only in case', async () => {
+  const item = buildItem();
+  const context = await openTestContext({
+    items: [item, buildItem({ containerName: 'Box 1' })],
+  });
+
+  await moveItems(context, {
+    itemIds: [item.id],
+    target: { spaceId: item.spaceId, containerName: 'box 1' },
+  });
+
+  expect(await findItem(context.database, item.id)).toMatchObject({
+    containerName: 'Box 1',
+  });
+});
+
+it('changes the case of a container name when all of its items move', async () => {
+  const item = buildItem({ containerName: 'box 1' });
+  const context = await openTestContext({ items: [item] });
+
+  await moveItems(context, {
+    itemIds: [item.id],
+    target: { spaceId: item.spaceId, containerName: 'Box 1' },
+  });
+
+  expect(await findItem(context.database, item.id)).toMatchObject({
+    containerName: 'Box 1',
+  });
 });

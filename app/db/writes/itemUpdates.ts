@@ -17,6 +17,7 @@ import {
   listItemsByIds,
 } from '../repositories/itemRepository';
 import { buildStatusChangesDelete } from '../repositories/statusChangeRepository';
+import { resolveContainerName } from './resolveContainerName';
 
 /** What reverts one update: the changed items as they were, and the history that it added. */
 export type UndoRecord = { previousItems: Item[]; statusChangeIds: string[] };
@@ -108,10 +109,17 @@ export async function moveItems(
   { itemIds, target }: { itemIds: string[]; target: MoveTarget },
 ): Promise<UndoRecord> {
   const { spaceId, containerName } = parseFields(moveTargetSchema, target);
+  const resolvedName =
+    containerName &&
+    (await resolveContainerName(
+      context.database,
+      { spaceId, containerName },
+      itemIds,
+    ));
   return updateItems(context, itemIds, (item, now) =>
     applyPatch(
       item,
-      { spaceId, containerName: containerName ?? item.containerName },
+      { spaceId, containerName: resolvedName ?? item.containerName },
       now,
     ),
   );

@@ -77,3 +77,18 @@ it('rejects a spaceId that does not exist', async () => {
     saveItem(context, { itemId: 'item', fields: ITEM_FIELDS }),
   ).rejects.toMatchObject({ fieldErrors: { spaceId: 'required' } });
 });
+
+it('saves an item into the container whose name differs only in case', async () => {
+  const context = await openTestContext({
+    items: [buildItem({ containerName: 'Box 1' })],
+  });
+
+  await saveItem(context, {
+    itemId: 'item',
+    fields: { ...ITEM_FIELDS, containerName: 'box 1' },
+  });
+
+  expect(await findItem(context.database, 'item')).toMatchObject({
+    containerName: 'Box 1',
+  });
+});

@@ -16,6 +16,7 @@ import {
 } from '../repositories/itemRepository';
 import { listSpaces } from '../repositories/spaceRepository';
 import { copyPhoto, deletePhotos } from './photoFiles';
+import { resolveContainerName } from './resolveContainerName';
 
 /**
  * Creates or updates the item `itemId`, and consumes the draft with that id.
@@ -42,6 +43,11 @@ export async function saveItem(
   if (!spaces.some(space => space.id === validFields.spaceId)) {
     throw new ValidationError({ spaceId: 'required' });
   }
+  validFields.containerName = await resolveContainerName(
+    database,
+    validFields,
+    [itemId],
+  );
 
   const ownedPhotoPaths = [
     storedItem?.photoPath ?? null,
