@@ -1,10 +1,11 @@
-import { type Dispatch, type ReactElement, useState } from 'react';
+import { type Dispatch, type ReactElement, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { StatusControl } from '@app/components/StatusControl';
 import { useContentMargin } from '@app/components/useContentMargin';
+import { DOUBLE_TAP_TIMEOUT_MS } from '@app/constants/gestures';
 import {
   type BatchAction,
   type BatchFields,
@@ -45,15 +46,24 @@ export function NamingStep({
   const marginHorizontal = useContentMargin();
   const maxHeight = useSafeAreaFrame().height * MAX_PREVIEW_HEIGHT_RATIO;
   const [isCompact, setIsCompact] = useState(false);
+  const isRemovalLockedRef = useRef(false);
 
   function editFields(patch: Partial<BatchFields>): void {
     const fields = { ...photo.fields, ...patch };
     dispatch({ type: 'edited', id: photo.id, fields });
   }
 
-  function removePhoto(): Promise<void> {
+  async function removePhoto(): Promise<void> {
+    // The second tap of a double tap would remove the next photo.
+    if (isRemovalLockedRef.current) {
+      return;
+    }
+    isRemovalLockedRef.current = true;
+    setTimeout(() => {
+      isRemovalLockedRef.current = false;
+    }, DOUBLE_TAP_TIMEOUT_MS);
     dispatch({ type: 'removed', id: photo.id });
-    return imports.discardPhotos([photo.id]);
+    await imports.discardPhotos([photo.id]);
   }
 
   return (

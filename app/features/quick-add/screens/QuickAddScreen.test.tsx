@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '@app/constants/gestures';
 import { loadAllItems } from '@app/db/repositories/itemRepository';
 import { resolvePhotoPath } from '@app/domain/photoPath';
 import { CLOSET } from '@test/factories';
@@ -9,6 +10,7 @@ import { renderApp, restartApp } from '@test/renderApp';
 import { suspendNextCall } from '@test/suspendNextCall';
 import { failNextCommit, listPhotoFiles } from '@test/testContext';
 import {
+  advanceTimers,
   discardChanges,
   fillField,
   flushUpdates,
@@ -340,6 +342,25 @@ describe('naming', () => {
 
   it('deletes the file of a removed photo', async () => {
     const { services } = await renderNamingStep(2);
+
+    await pressButton('Remove photo');
+
+    expect(listImageFiles(services)).toHaveLength(1);
+  });
+
+  it('removes one photo on a double tap', async () => {
+    const { services } = await renderNamingStep(3);
+
+    await pressButton('Remove photo');
+    await pressButton('Remove photo');
+
+    expect(listImageFiles(services)).toHaveLength(2);
+  });
+
+  it('removes another photo after the double-tap timeout', async () => {
+    const { services } = await renderNamingStep(3);
+    await pressButton('Remove photo');
+    await advanceTimers(DOUBLE_TAP_TIMEOUT_MS);
 
     await pressButton('Remove photo');
 

@@ -1,6 +1,7 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { DOUBLE_TAP_TIMEOUT_MS } from '@app/constants/gestures';
 import type { ReviewDecision, ReviewItem } from '@app/domain/review';
 import { useAppStore } from '@app/hooks/useAppStore';
 import { api } from '@app/redux/api';
@@ -8,9 +9,6 @@ import { api } from '@app/redux/api';
 import type { SaveDecision } from './useSaveDecision';
 
 export const FADE_DURATION_MS = 100;
-
-/** The platforms' longest interval between the taps of a double tap. */
-const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 type DecisionLock = {
   /** The item whose decision holds the lock. */
