@@ -22,7 +22,8 @@ type Props = { itemIds: string[]; onSelect(choice: MoveChoice): void };
 export function MoveSheet({ itemIds, onSelect }: Props): ReactElement {
   const spaces = useSpaces();
   const [spaceId, setSpaceId] = useState<string | null>(null);
-  const space = useSpace(spaceId);
+  const onlySpace = spaces.length === 1 ? spaces[0] : undefined;
+  const space = useSpace(spaceId) ?? onlySpace;
   const { data: canKeepContainers = true } =
     useHasItemsInContainersQuery(itemIds);
   const keyboardHeight = useKeyboardState(state =>
@@ -54,11 +55,13 @@ export function MoveSheet({ itemIds, onSelect }: Props): ReactElement {
           canKeepContainers={canKeepContainers}
           onSelect={containerName => onSelect({ space, containerName })}
         />
-        <Button
-          label="Choose another space"
-          variant="plain"
-          onPress={() => setSpaceId(null)}
-        />
+        {!onlySpace && (
+          <Button
+            label="Choose another space"
+            variant="plain"
+            onPress={() => setSpaceId(null)}
+          />
+        )}
       </SheetLayout>
     </View>
   );

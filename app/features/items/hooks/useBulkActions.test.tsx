@@ -54,6 +54,15 @@ describe('Move', () => {
     });
   });
 
+  it('does not ask for a space when only one exists', async () => {
+    await renderItemsTab({ items: [HAT] });
+    await selectItems('Hat');
+
+    await pressButton('Move');
+
+    expect(screen.getByText('Where in Closet?')).toBeOnTheScreen();
+  });
+
   it('sets a typed container name', async () => {
     const { database } = await startMoveToDesk('Coat');
 

@@ -43,10 +43,11 @@ export function EmptyQueue({
     return (
       <EmptyState
         illustration={<IconCircle icon="clipboard-check-outline" />}
-        title="Nothing to review yet"
+        title="All caught up."
         message="Things you haven’t checked or used in a long time will show up here."
         action={{
           label: 'Add an item',
+          icon: 'plus',
           onPress: () =>
             navigation.navigate('ItemEditor', { itemId: createId() }),
         }}

@@ -20,8 +20,11 @@ export function SpaceReviewRow({ spaces }: Props): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const { showSheet } = useOverlays();
 
-  async function startSpaceReview(): Promise<void> {
-    const spaceId = await showSheet<string>(closeSheet => (
+  async function selectSpaceId(): Promise<string | undefined> {
+    if (spaces.length === 1) {
+      return spaces[0]?.id;
+    }
+    return showSheet<string>(closeSheet => (
       <SheetLayout
         title="Which space?"
         message="You’ll see each item that’s Stored or To organize, whether it’s due or not."
@@ -40,6 +43,10 @@ export function SpaceReviewRow({ spaces }: Props): ReactElement {
         </ListSection>
       </SheetLayout>
     ));
+  }
+
+  async function startSpaceReview(): Promise<void> {
+    const spaceId = await selectSpaceId();
     if (spaceId) {
       navigation.navigate('SpaceReview', { spaceId });
     }

@@ -253,6 +253,12 @@ describe('the space filter', () => {
 });
 
 describe('the empty queue', () => {
+  it('says "All caught up." when no items exist', async () => {
+    await renderReview();
+
+    expect(screen.getByText('All caught up.')).toBeOnTheScreen();
+  });
+
   it('opens the item editor when no items exist', async () => {
     await renderReview({ spaces: [CLOSET] });
 

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Item } from '@app/domain/item';
-import { buildItem, getTimestampDaysAgo, NOW } from '@test/factories';
+import {
+  buildItem,
+  CLOSET,
+  DESK,
+  getTimestampDaysAgo,
+  NOW,
+} from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import {
   listCardNames,
@@ -11,9 +17,8 @@ import {
 import { failNextCommit } from '@test/testContext';
 import { pressButton } from '@test/userActions';
 
-async function startSpaceReview() {
-  await pressButton(/^Go through a whole space/);
-  await pressButton(/^Closet/);
+function startSpaceReview() {
+  return pressButton(/^Go through a whole space/);
 }
 
 async function renderSpaceReview(items: Item[]) {
@@ -30,6 +35,18 @@ it('lists the stored and to_organize items, though none is due', async () => {
   ]);
 
   expect(listCardNames().sort()).toEqual(['Skis', 'Wool coat']);
+});
+
+it('lists the items of the chosen space when several have items', async () => {
+  await renderReview({
+    spaces: [CLOSET, DESK],
+    items: [buildItem(), buildItem({ name: 'Pen', spaceId: DESK.id })],
+  });
+  await startSpaceReview();
+
+  await pressButton(/^Desk/);
+
+  expect(listCardNames()).toEqual(['Pen']);
 });
 
 it('advances the progress with a decision', async () => {
