@@ -1,2 +1,3 @@
+export { ImportSpreadsheetButton } from './components/ImportSpreadsheetButton';
 export { SpreadsheetSection } from './components/SpreadsheetSection';
 export { SpreadsheetImportScreen } from './screens/SpreadsheetImportScreen';

@@ -8,6 +8,7 @@ import { ScreenScrollView } from '@app/components/ScreenScrollView';
 import { createId } from '@app/domain/id';
 import type { SpaceFields } from '@app/domain/space';
 import { RestoreBackupButton } from '@app/features/backup';
+import { ImportSpreadsheetButton } from '@app/features/spreadsheet';
 import { useWriteErrorToast } from '@app/hooks/useWriteErrorToast';
 import { useSaveSpaceMutation } from '@app/redux/endpoints/spaces';
 import { SWATCHES } from '@app/theme/theme';
@@ -45,7 +46,7 @@ export function SpacesEmptyState({ onAddSpace }: Props): ReactElement {
       <EmptyState
         illustration={<SpacesIllustration />}
         title="Create your first space"
-        message="A space is anywhere you keep things: a closet, a desk, a box in the attic."
+        message="A space is anywhere you keep things: a closet, a desk, the attic."
         action={{ label: 'Create a space', icon: 'plus', onPress: onAddSpace }}
       >
         <AppText
@@ -67,6 +68,7 @@ export function SpacesEmptyState({ onAddSpace }: Props): ReactElement {
           ))}
         </View>
         <RestoreBackupButton />
+        <ImportSpreadsheetButton />
       </EmptyState>
     </ScreenScrollView>
   );

@@ -6,6 +6,7 @@ import { formatCount, pluralize } from '@app/domain/formatting';
 import type { ImportPlan } from '@app/domain/spreadsheet/importPlan';
 import { useSpaces } from '@app/hooks/useSpaces';
 import { useWriteErrorToast } from '@app/hooks/useWriteErrorToast';
+import type { RootNavigation } from '@app/navigation/routeTypes';
 import { useImportEntriesMutation } from '@app/redux/endpoints/spreadsheets';
 import { getDefaultSpaceColor } from '@app/theme/theme';
 
@@ -23,9 +24,9 @@ function describeResult({ addedCount, updatedCount }: ImportPlan): string {
     : `Added ${pluralize(addedCount, 'item')} and updated ${formatCount(updatedCount)}`;
 }
 
-/** Keeps the screen open during the transaction, so that a failure is seen, and closes it on success. */
+/** Keeps the screen open during the transaction, so that a failure is seen, and opens Items on success. */
 export function usePlanCommit(): PlanCommit {
-  const navigation = useNavigation();
+  const navigation = useNavigation<RootNavigation>();
   const spaceCount = useSpaces().length;
   const { showRootToast, showToast } = useOverlays();
   const showWriteError = useWriteErrorToast();
@@ -41,7 +42,8 @@ export function usePlanCommit(): PlanCommit {
   // In an effect, because the guard is lifted only after a render.
   useEffect(() => {
     if (status === 'committed') {
-      navigation.goBack();
+      // Empty params clear the filters, which could hide the imported items.
+      navigation.popTo('Tabs', { screen: 'Items', params: {} });
     }
   }, [status, navigation]);
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { formatCsv } from '@app/domain/spreadsheet/formatCsv';
 import { buildItem, CLOSET } from '@test/factories';
+import { getListedNames, renderItemsTab } from '@test/itemLists';
 import { renderApp } from '@test/renderApp';
 import {
   createPickedDocument,
@@ -10,6 +11,7 @@ import {
 } from '@test/spreadsheets';
 import { failNextCommit } from '@test/testContext';
 import {
+  fillField,
   openBackupScreen,
   pressButton,
   pressCheckbox,
@@ -22,15 +24,30 @@ async function setPickedFile(services, content) {
   );
 }
 
-async function openPreview(content, seed = {}) {
-  const app = await renderApp(seed);
-  await setPickedFile(app.services, content);
+async function pickSpreadsheet(services, content) {
+  await setPickedFile(services, content);
   await openBackupScreen();
   await pressButton(/^Import a spreadsheet/);
+}
+
+async function openPreview(content, seed = {}) {
+  const app = await renderApp(seed);
+  await pickSpreadsheet(app.services, content);
   return app;
 }
 
 describe('the preview', () => {
+  it('opens from the first screen of a fresh install', async () => {
+    const { services } = await renderApp();
+    await setPickedFile(services, readFixture('plain.csv'));
+
+    await pressButton('Import a spreadsheet');
+
+    expect(
+      screen.getByRole('button', { name: 'Import 3 items' }),
+    ).toBeEnabled();
+  });
+
   it('counts the items and names the new spaces', async () => {
     await openPreview(readFixture('plain.csv'), { spaces: [CLOSET] });
 
@@ -159,6 +176,16 @@ describe('the transaction', () => {
 
     expect(screen.getByText('Imported 3 items')).toBeOnTheScreen();
     expect(screen.queryByText('my-things.csv')).toBeNull();
+  });
+
+  it('ends on the imported items, with the earlier search cleared', async () => {
+    const { services } = await renderItemsTab({ items: [buildItem()] });
+    await fillField('Search names and memos', 'coat');
+    await pickSpreadsheet(services, 'Name,Space\nKettle,Kitchen');
+
+    await pressButton('Import 1 item');
+
+    expect(getListedNames()).toContain('Kettle');
   });
 
   it('shows a busy button while it runs', async () => {
