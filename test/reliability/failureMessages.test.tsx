@@ -48,7 +48,7 @@ const SELECTION = [/^Closet/, () => longPressButton(/^Wool coat/)];
 const QUICK_ADD = [openQuickAdd, () => takePhotos(1)];
 const REVIEW = [() => openTab('Review')];
 const SETTINGS = [() => openTab('Settings')];
-const SPACE_REVIEW = [...REVIEW, /^Go through a whole space/, /^Closet/];
+const SPACE_REVIEW = [...REVIEW, /^Go through a whole space/];
 const DAY_SETTING = [
   ...SETTINGS,
   /^Review interval/,

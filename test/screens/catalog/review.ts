@@ -12,7 +12,7 @@ export const REVIEW_STATES: ScreenState[] = [
     name: 'review-no-items',
     scenario: 'default',
     steps: [openTab('Review')],
-    expectedText: 'Nothing to review yet',
+    expectedText: 'All caught up.',
   },
   {
     name: 'review',
