@@ -24,6 +24,13 @@ html {
   scrollbar-width: none;
 }
 
+/* A covered screen keeps its layout on a phone, but the browser's stack navigator sets
+   `display: none`. FlashList would then measure rows of height 0 and mount them all. */
+.phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #launch-screen .phone {
   background-image: url('/launch-logo.svg');
   background-position: center;
