@@ -64,9 +64,16 @@ export function getDefaultSpaceColor(spaceIndex: number): string {
 
 export function createTheme(scheme: ColorScheme, accentHex: string): Theme {
   const { tintRatio, ...colors } = tokens.theme[scheme];
+  // List rows ask for the same few tints on every render.
+  const tintCache = new Map<string, string>();
 
   function getTint(color: string): string {
-    return Color(colors.surface).mix(Color(color), tintRatio).hex();
+    let tint = tintCache.get(color);
+    if (!tint) {
+      tint = Color(colors.surface).mix(Color(color), tintRatio).hex();
+      tintCache.set(color, tint);
+    }
+    return tint;
   }
 
   return {

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
+import { hasEqualItemProps } from '@app/components/hasEqualItemProps';
 import { Icon } from '@app/components/Icon';
 import { ItemPhoto } from '@app/components/ItemPhoto';
 import { Separator } from '@app/components/Separator';
@@ -91,7 +92,7 @@ export const ItemRow = memo(function ItemRow({
       </View>
     </ItemTouchable>
   );
-});
+}, hasEqualItemProps);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingLeft: 14 },

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
+import { hasEqualItemProps } from '@app/components/hasEqualItemProps';
 import { ItemPhoto } from '@app/components/ItemPhoto';
 import { StatusIcon } from '@app/components/StatusIcon';
 import { RADIUS } from '@app/theme/theme';
@@ -62,7 +63,7 @@ export const ItemTile = memo(function ItemTile({
       </AppText>
     </ItemTouchable>
   );
-});
+}, hasEqualItemProps);
 
 const styles = StyleSheet.create({
   tile: { gap: 5, paddingHorizontal: TILE_PADDING, paddingBottom: 13 },

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
+import { hasEqualItemProps } from '@app/components/hasEqualItemProps';
 import type { ReviewDecision, ReviewItem } from '@app/domain/review';
 import { RADIUS, SPACING } from '@app/theme/theme';
 import { useTheme } from '@app/theme/ThemeProvider';
@@ -21,14 +21,6 @@ type Props = {
   item: ReviewItem;
   onDecide(item: ReviewItem, decision: ReviewDecision): void;
 };
-
-// A refetch returns a new object for every item whose index changed.
-function hasEqualProps(previous: Props, next: Props): boolean {
-  return (
-    previous.onDecide === next.onDecide &&
-    shallowEqual(previous.item, next.item)
-  );
-}
 
 export const ReviewCard = memo(function ReviewCard({
   item,
@@ -60,7 +52,7 @@ export const ReviewCard = memo(function ReviewCard({
       </View>
     </View>
   );
-}, hasEqualProps);
+}, hasEqualItemProps);
 
 const styles = StyleSheet.create({
   card: {
