@@ -12,6 +12,7 @@ import { assertDatabaseIntegrity } from '../assertDatabaseIntegrity';
 import type { DataContext, DataServices } from '../DataContext';
 import { listDraftPhotoPaths } from '../repositories/draftRepository';
 import { listItemPhotoPaths } from '../repositories/itemRepository';
+import { listUnreferencedPhotoPaths } from '../repositories/photoRepository';
 
 const PHOTO_RESIZE_OPTIONS: ResizeOptions = {
   maxLongEdge: 1280,
@@ -121,10 +122,9 @@ export async function deleteOrphanPhotos(context: DataContext): Promise<void> {
     fileStorage,
     fileStorage.documentDirectory,
   );
-  const referencedPaths = new Set(await listReferencedPhotoPaths(database));
-  const orphanPaths = filePaths.filter(
-    path => !referencedPaths.has(path) && isPhotoPath(path),
-  );
+  const orphanPaths = (
+    await listUnreferencedPhotoPaths(database, filePaths)
+  ).filter(isPhotoPath);
   if (orphanPaths.length > 0) {
     await assertDatabaseIntegrity(database);
     await deletePhotos(context, orphanPaths);
