@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -20,13 +20,18 @@ const PREFERRED_COLUMN_WIDTH = 200;
 
 type Props = { spaces: SpaceSummary[]; onOpenSpace(spaceId: string): void };
 
-export function SpaceGrid({ spaces, onOpenSpace }: Props): ReactElement {
+// Memoized, because its screen renders on every change of focus.
+export const SpaceGrid = memo(function SpaceGrid({
+  spaces,
+  onOpenSpace,
+}: Props): ReactElement {
   const { hapticFeedback } = useServices();
   const { width } = useSafeAreaFrame();
   const { fontScale } = useWindowDimensions();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const [reorderSpaces] = useReorderSpacesMutation();
   const showWriteError = useWriteErrorToast();
+  const [isDragging, setIsDragging] = useState(false);
 
   const columnCount = Math.max(
     1,
@@ -63,9 +68,17 @@ export function SpaceGrid({ spaces, onOpenSpace }: Props): ReactElement {
         itemExiting={null}
         itemsLayoutTransitionMode="reorder"
         scrollableRef={scrollViewRef}
-        onDragStart={() => hapticFeedback.playImpact()}
+        // While enabled, auto-scroll runs a worklet on every frame, even without a drag.
+        autoScrollEnabled={isDragging}
+        onDragStart={() => {
+          setIsDragging(true);
+          hapticFeedback.playImpact();
+        }}
         onOrderChange={() => hapticFeedback.playSelection()}
-        onDragEnd={({ fromIndex, toIndex }) => moveSpace(fromIndex, toIndex)}
+        onDragEnd={({ fromIndex, toIndex }) => {
+          setIsDragging(false);
+          moveSpace(fromIndex, toIndex);
+        }}
         renderItem={({ item: space, index }) => (
           <SpaceCard
             space={space}
@@ -82,7 +95,7 @@ export function SpaceGrid({ spaces, onOpenSpace }: Props): ReactElement {
       </AppText>
     </Animated.ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.screenMargin, paddingTop: 2 },

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 
 import { ErrorState } from '@app/components/ErrorState';
 import { IconButton } from '@app/components/IconButton';
@@ -21,6 +21,11 @@ export function SpacesScreen({
     refetch,
   } = useListSpaceSummariesQuery(undefined, { skip: !isFocused });
 
+  const openSpace = useCallback(
+    (spaceId: string) => navigation.navigate('SpaceDetail', { spaceId }),
+    [navigation],
+  );
+
   function addSpace(): void {
     navigation.navigate('SpaceEditor', { spaceId: createId() });
   }
@@ -37,12 +42,7 @@ export function SpacesScreen({
     if (spaces.length === 0) {
       return <SpacesEmptyState onAddSpace={addSpace} />;
     }
-    return (
-      <SpaceGrid
-        spaces={spaces}
-        onOpenSpace={spaceId => navigation.navigate('SpaceDetail', { spaceId })}
-      />
-    );
+    return <SpaceGrid spaces={spaces} onOpenSpace={openSpace} />;
   }
 
   return (
