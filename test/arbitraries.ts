@@ -152,7 +152,7 @@ const disposalCountsArbitrary = fc.uniqueArray(
   { selector: count => `${count.month} ${count.disposalMethod}` },
 );
 
-/** Generates a valid home with at least one space. */
+/** Generates a valid dataset with at least one space. */
 export const datasetArbitrary: fc.Arbitrary<Dataset> = spacesArbitrary.chain(
   spaces =>
     createItemsArbitrary(spaces.map(space => space.id)).chain(items =>

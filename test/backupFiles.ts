@@ -18,7 +18,7 @@ export const TEAPOT = buildItem({
   photoPath: createPhotoPath(),
 });
 
-/** Builds the document of a home with `KITCHEN` and `TEAPOT`. It does not validate `overrides`. */
+/** Builds the document of a dataset with `KITCHEN` and `TEAPOT`. It does not validate `overrides`. */
 export function buildBackupDocument(overrides = {}) {
   return {
     format: 'tuckaway-backup',

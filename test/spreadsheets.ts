@@ -55,7 +55,7 @@ function planSource(source: ImportSource, overrides: Partial<ImportOptions>) {
   };
 }
 
-/** Plans an import without a database. The home is empty unless `overrides` says otherwise. */
+/** Plans an import without a database. No record is stored unless `overrides` says otherwise. */
 export function planFile(
   content: FileContent,
   overrides: Partial<ImportSource & ImportOptions> = {},

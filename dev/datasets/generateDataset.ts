@@ -98,7 +98,7 @@ function generateItemSeed({ getInteger, pickValue }: Random): ItemSeed {
   };
 }
 
-/** Generates a home of `itemCount` items. The same `seed` gives the same records, ids and photo paths aside. */
+/** Generates a dataset of `itemCount` items. The same `seed` gives the same records, ids and photo paths aside. */
 export function generateDataset({
   itemCount,
   seed,

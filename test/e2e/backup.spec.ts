@@ -30,7 +30,7 @@ async function loadScenarioData(page: Page, scenario: string) {
   });
 }
 
-test('restores every record and photo of the demo home on a fresh install', async ({
+test('restores every record and photo of the demo dataset on a fresh install', async ({
   app,
   page,
 }) => {

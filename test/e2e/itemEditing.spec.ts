@@ -100,7 +100,7 @@ test.describe('offline', () => {
   });
 });
 
-test('scrolls an error below the fold into view', async ({ app, page }) => {
+test('scrolls an off-screen error into view', async ({ app, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openNewItemEditor(app);
   await app.pressButton('More details');

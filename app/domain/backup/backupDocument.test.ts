@@ -115,7 +115,7 @@ it('ignores a byte order mark', () => {
   expect(parseBackupDocument(json).items).toEqual([TEAPOT]);
 });
 
-// A failure here means that a domain rule outgrew the format, which then needs a new version.
+// A failure here means that the domain allows a value that the format rejects: add a version.
 describe('the format covers the domain rules', () => {
   it('accepts an item at every limit', () => {
     const item = buildItem({

@@ -74,7 +74,7 @@ export function parseColumn<Value>(
       maxOptionCount = options.length;
       question = { column, text, options, answer: validAnswer };
     }
-    // The first option stands in for the preview until the question is answered.
+    // The preview uses the first option until the question is answered.
     const value =
       validAnswer && options.length > 1
         ? readings[validAnswer]

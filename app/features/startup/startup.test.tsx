@@ -11,6 +11,7 @@ import {
   listCachedFiles,
   stubPickedFile,
 } from '@test/backupFiles';
+import { createPendingPromise } from '@test/createPendingPromise';
 import { buildItem } from '@test/factories';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { launchApp, renderApp, restartApp } from '@test/renderApp';
@@ -60,7 +61,7 @@ function getSpaceCard(name: string) {
 describe('the launch screen', () => {
   it('stays up while the database opens', async () => {
     const services = createFakeServices();
-    services.openDatabase.mockReturnValue(new Promise(jest.fn()));
+    services.openDatabase.mockReturnValue(createPendingPromise());
 
     render(<App services={services} />);
     await flushUpdates();
@@ -160,7 +161,7 @@ describe('the database error screen', () => {
     expect(screen.getByRole('button')).toHaveAccessibleName('Try again');
   });
 
-  it('takes over when a restore finds the open database corrupt', async () => {
+  it('is shown when a restore finds the open database corrupt', async () => {
     const { services, database } = await renderApp();
     jest
       .spyOn(database, 'executeBatch')

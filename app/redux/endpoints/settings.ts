@@ -17,7 +17,7 @@ export const settingsApi = api.injectEndpoints({
     }),
     updateSettings: build.mutation({
       queryFn: defineWrite(updateSettings),
-      // Optimistic, or a native switch or picker would snap back until the commit.
+      // Optimistic, or a native switch or picker would revert until the commit.
       // A failed write also invalidates the tag, which restores the stored values.
       onQueryStarted(patch: Partial<Settings>, { dispatch }): void {
         dispatch(

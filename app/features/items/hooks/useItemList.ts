@@ -39,7 +39,7 @@ export function useItemList(
     { skip: !isFocused },
   );
   const selectedIds = useMemo(() => {
-    // The loaded rows stand in until matchingIds arrives.
+    // The loaded rows are the fallback until matchingIds arrives.
     const listedIds =
       list?.matchingIds ?? list?.items.map(item => item.id) ?? [];
     return listedIds.filter(itemId => checkedIds?.has(itemId));
