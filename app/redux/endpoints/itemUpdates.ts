@@ -63,5 +63,4 @@ export const {
   useMoveItemsMutation,
   useSetDisposalMethodMutation,
   useCompleteDisposalMutation,
-  useUndoLatestUpdateMutation,
 } = itemUpdatesApi;

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { useServices } from '@app/services/ServicesContext';
 
@@ -19,18 +19,25 @@ export function useCameraStatus(): CameraState {
   const [status, setStatus] = useState<CameraStatus>('requesting_permission');
   const [isInSettings, setIsInSettings] = useState(false);
 
+  const handleError = useCallback(
+    (error: unknown) => {
+      crashReporter.captureException(error);
+      setStatus('failed');
+    },
+    [crashReporter],
+  );
+
   useEffect(() => {
     if (status === 'requesting_permission') {
-      photoPicker.requestCameraPermission().then(
-        permission =>
-          setStatus(permission === 'granted' ? 'starting' : 'denied'),
-        (error: unknown) => {
-          crashReporter.captureException(error);
-          setStatus('failed');
-        },
-      );
+      photoPicker
+        .requestCameraPermission()
+        .then(
+          permission =>
+            setStatus(permission === 'granted' ? 'starting' : 'denied'),
+          handleError,
+        );
     }
-  }, [status, photoPicker, crashReporter]);
+  }, [status, photoPicker, handleError]);
 
   // Not on every foreground event: Android's permission dialog emits one, which would loop.
   useEffect(() => {
@@ -45,10 +52,7 @@ export function useCameraStatus(): CameraState {
   return {
     status,
     handleReady: () => setStatus('ready'),
-    handleError(error) {
-      crashReporter.captureException(error);
-      setStatus('failed');
-    },
+    handleError,
     restartCamera: () => setStatus('requesting_permission'),
     openSettings() {
       setIsInSettings(true);
