@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { getSettings } from '@app/db/repositories/settingsRepository';
+import { createPendingPromise } from '@test/createPendingPromise';
 import { buildItem, getTimestampDaysAgo, NOW } from '@test/factories';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { isReminderSwitchOn, setReminderSwitch } from '@test/reminderActions';
@@ -120,7 +121,7 @@ describe('the switch', () => {
     const { services } = await renderApp();
     jest
       .spyOn(services.reminderScheduler, 'requestPermission')
-      .mockReturnValue(new Promise(() => undefined));
+      .mockReturnValue(createPendingPromise());
     await openTab('Settings');
 
     await setReminderSwitch(true);

@@ -10,6 +10,7 @@ import {
   stubPickedFile,
   TEAPOT,
 } from '@test/backupFiles';
+import { createPendingPromise } from '@test/createPendingPromise';
 import { buildItem, getTimestampDaysAgo, KITCHEN } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { failNextCommit } from '@test/testContext';
@@ -86,7 +87,7 @@ describe('backing up', () => {
     const { services } = await renderBackupScreen();
     jest
       .spyOn(services.zipArchiver, 'createArchive')
-      .mockReturnValue(new Promise(jest.fn()));
+      .mockReturnValue(createPendingPromise());
 
     await pressButton('Back up now');
 

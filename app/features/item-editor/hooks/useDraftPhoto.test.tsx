@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { loadAllItems } from '@app/db/repositories/itemRepository';
 import { createPhotoPath } from '@app/domain/photoPath';
+import { createPendingPromise } from '@test/createPendingPromise';
 import {
   getPhotoUri,
   renderItemEditor,
@@ -164,7 +165,7 @@ describe('after the process is killed', () => {
   it('restores the form that opened the camera', async () => {
     const { services } = await renderNewItemEditor();
     await fillField('Name', 'Wool coat');
-    services.photoPicker.takePhoto.mockReturnValue(new Promise(() => {}));
+    services.photoPicker.takePhoto.mockReturnValue(createPendingPromise());
     await pressButton('Take photo');
 
     await restartApp(services);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { formatCsv } from '@app/domain/spreadsheet/formatCsv';
+import { createPendingPromise } from '@test/createPendingPromise';
 import { buildItem, CLOSET } from '@test/factories';
 import { getListedNames, renderItemsTab } from '@test/itemLists';
 import { renderApp } from '@test/renderApp';
@@ -192,7 +193,7 @@ describe('the transaction', () => {
     const { database } = await openPreview(readFixture('plain.csv'));
     jest
       .spyOn(database, 'executeBatch')
-      .mockReturnValueOnce(new Promise(jest.fn()));
+      .mockReturnValueOnce(createPendingPromise());
 
     await pressButton('Import 3 items');
 
