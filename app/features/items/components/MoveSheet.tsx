@@ -16,12 +16,23 @@ import { ContainerPicker } from './ContainerPicker';
 /** Without `containerName`, each item keeps its own. */
 export type MoveChoice = { space: Space; containerName?: string };
 
-type Props = { itemIds: string[]; onSelect(choice: MoveChoice): void };
+type Props = {
+  itemIds: string[];
+  /** Skips the first step if this space exists. */
+  initialSpaceId: string | null;
+  onSelect(choice: MoveChoice): void;
+  onCreateSpace(): void;
+};
 
 /** Asks for a space, then for a container: a box moves with its items, but a shelf does not. */
-export function MoveSheet({ itemIds, onSelect }: Props): ReactElement {
+export function MoveSheet({
+  itemIds,
+  initialSpaceId,
+  onSelect,
+  onCreateSpace,
+}: Props): ReactElement {
   const spaces = useSpaces();
-  const [spaceId, setSpaceId] = useState<string | null>(null);
+  const [spaceId, setSpaceId] = useState(initialSpaceId);
   const onlySpace = spaces.length === 1 ? spaces[0] : undefined;
   const space = useSpace(spaceId) ?? onlySpace;
   const { data: canKeepContainers = true } =
@@ -30,6 +41,14 @@ export function MoveSheet({ itemIds, onSelect }: Props): ReactElement {
     state.isVisible ? state.height : 0,
   );
   const title = `Move ${pluralize(itemIds.length, 'item')}`;
+  const newSpaceButton = (
+    <Button
+      label="New space"
+      icon="plus"
+      variant="plain"
+      onPress={onCreateSpace}
+    />
+  );
 
   if (!space) {
     return (
@@ -43,6 +62,7 @@ export function MoveSheet({ itemIds, onSelect }: Props): ReactElement {
             />
           ))}
         </ListSection>
+        {newSpaceButton}
       </SheetLayout>
     );
   }
@@ -55,7 +75,9 @@ export function MoveSheet({ itemIds, onSelect }: Props): ReactElement {
           canKeepContainers={canKeepContainers}
           onSelect={containerName => onSelect({ space, containerName })}
         />
-        {!onlySpace && (
+        {onlySpace ? (
+          newSpaceButton
+        ) : (
           <Button
             label="Choose another space"
             variant="plain"

@@ -63,6 +63,28 @@ describe('Move', () => {
     expect(screen.getByText('Where in Closet?')).toBeOnTheScreen();
   });
 
+  it('moves the items to a space that is created from the sheet', async () => {
+    await renderWithSelection('Coat', 'Hat');
+    await pressButton('Move');
+
+    await pressButton('New space');
+    await fillField('Name', 'Attic');
+    await pressButton('Save');
+    await pressButton('No box or shelf');
+
+    expect(screen.getAllByRole('button', { name: /, Attic,/ })).toHaveLength(2);
+  });
+
+  it('resumes with the same items when the new space is cancelled', async () => {
+    await renderWithSelection('Coat', 'Hat');
+    await pressButton('Move');
+    await pressButton('New space');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Move 2 items')).toBeOnTheScreen();
+  });
+
   it('sets a typed container name', async () => {
     const { database } = await startMoveToDesk('Coat');
 

@@ -10,7 +10,7 @@ import {
   useMoveItemsMutation,
 } from '@app/redux/endpoints/itemUpdates';
 
-import { type MoveChoice, MoveSheet } from '../components/MoveSheet';
+import { useMovePrompt } from './useMovePrompt';
 import { useShareItems } from './useShareItems';
 
 export type BulkActionName =
@@ -23,6 +23,7 @@ export function useBulkActions(
   const { showSheet } = useOverlays();
   const { reportUpdate, changeStatus } = useItemUpdates();
   const confirmAndDelete = useConfirmedDelete();
+  const promptMove = useMovePrompt(itemIds);
   const shareItems = useShareItems();
   const [moveItems] = useMoveItemsMutation();
   const [markItemsUsed] = useMarkItemsUsedMutation();
@@ -31,9 +32,7 @@ export function useBulkActions(
 
   return {
     moveItems: async () => {
-      const choice = await showSheet<MoveChoice>(closeSheet => (
-        <MoveSheet itemIds={itemIds} onSelect={closeSheet} />
-      ));
+      const choice = await promptMove();
       if (!choice) {
         return false;
       }
