@@ -89,7 +89,7 @@ test('undoes a bulk status change', async ({ app }) => {
   await app.pressButton('Status');
   await app.pressRadio(/^Organized,/);
   await app.pressButton('Donated');
-  await app.getByText('Nothing matches').waitFor();
+  await app.getByText('Nothing to organize').waitFor();
 
   await app.pressButton('Undo');
 

@@ -48,7 +48,7 @@ export const SPACE_STATES: ScreenState[] = [
     name: 'space-detail-no-results',
     scenario: 'demo',
     steps: [/^Kitchen,/, pressControl('radio', /^Keepsake/)],
-    expectedText: 'Nothing matches',
+    expectedText: 'No keepsakes',
   },
   {
     name: 'space-detail-menu',

@@ -94,6 +94,21 @@ it('lists every item again after Clear search', async () => {
   expect(getListedNames()).toEqual(['Scarf', 'Étagère', 'Coat']);
 });
 
+it.each([
+  ['No organized items', ''],
+  ['Nothing matches', 'coat'],
+])(
+  'says "%s" for an empty status with the search text "%s"',
+  async (expectedTitle, searchText) => {
+    await renderItemsTab({ items: [buildItem()] });
+
+    await pressRadio('Organized');
+    await fillField(SEARCH_LABEL, searchText);
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  },
+);
+
 it('clears every filter from the no-results state', async () => {
   await renderItemsTab(SEED);
   await pressRadio('Keepsake');

@@ -88,7 +88,10 @@ export function ItemsScreen({
           />
         }
         emptyState={
-          <NoMatchesState onClearFilter={() => setFilter(EMPTY_ITEM_FILTER)} />
+          <NoMatchesState
+            filter={filter}
+            onClearFilter={() => setFilter(EMPTY_ITEM_FILTER)}
+          />
         }
       />
     );

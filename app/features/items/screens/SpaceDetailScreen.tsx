@@ -79,7 +79,7 @@ export function SpaceDetailScreen({
         }
         emptyState={
           hasItems ? (
-            <NoMatchesState onClearFilter={clearFilter} />
+            <NoMatchesState filter={filter} onClearFilter={clearFilter} />
           ) : (
             <EmptySpaceState spaceId={spaceId} />
           )
