@@ -20,7 +20,7 @@ type Props = { space: Space; onDeleted(): void };
 
 export function DeleteSpaceButton({ space, onDeleted }: Props): ReactElement {
   const { dialogPresenter } = useServices();
-  const { showSheet } = useOverlays();
+  const { showRootToast, showSheet } = useOverlays();
   const showWriteError = useWriteErrorToast();
   const otherSpaces = useSpaces().filter(({ id }) => id !== space.id);
   const [countSpaceContents] = useLazyCountSpaceContentsQuery();
@@ -79,6 +79,12 @@ export function DeleteSpaceButton({ space, onDeleted }: Props): ReactElement {
     if (error) {
       showWriteError(error);
     } else {
+      showRootToast({
+        message:
+          choice.type === 'move_items'
+            ? `“${space.name}” deleted, ${pluralize(contents.data, 'item')} moved`
+            : `“${space.name}” deleted`,
+      });
       onDeleted();
     }
   }

@@ -90,3 +90,14 @@ it.each([
     expect(await loadAllItems(database)).toHaveLength(expectedCount);
   },
 );
+
+it('confirms that the items of a deleted space were moved', async () => {
+  await openClosetEditor({ spaces: [CLOSET, DESK], items: [buildItem()] });
+
+  await pressButton('Delete space');
+  await pressButton('Move 1 item and delete Closet');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    '“Closet” deleted, 1 item moved',
+  );
+});
