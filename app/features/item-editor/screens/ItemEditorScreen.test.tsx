@@ -247,6 +247,18 @@ describe('status', () => {
     ).toBeOnTheScreen();
   });
 
+  it.each([
+    ['To organize', 'You’re ready to let this go.'],
+    ['Keepsake', 'It means something. We won’t ask again.'],
+    ['Organized', 'You’ve let this go.'],
+  ])('explains %s in one line', async (label, expectedText) => {
+    await renderNewItemEditor();
+
+    await pressRadio(label);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('records a change as a review with a history entry', async () => {
     const { database } = await renderItemEditor();
 
