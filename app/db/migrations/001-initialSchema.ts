@@ -49,7 +49,7 @@ export const initialSchema: string[] = [
   `CREATE INDEX items_held_long_queue
     ON items (spaceId, unreviewedSince, id, unusedSince)
     WHERE status = 'stored'`,
-  `CREATE INDEX items_by_last_review ON items (lastReviewedAt, spaceId)
+  `CREATE INDEX items_by_last_review ON items (spaceId, lastReviewedAt)
     WHERE lastReviewedAt IS NOT NULL`,
 
   // Every list shows a count, and counting rows takes linear time. Only the triggers write here.

@@ -25,7 +25,8 @@ export async function getItemList(
     ? statusCounts[filter.status]
     : sumStatusCounts(statusCounts);
   return {
-    items: matchCount > 0 ? await listItemsPage(database, request) : [],
+    items:
+      matchCount > 0 ? await listItemsPage(database, request, matchCount) : [],
     order,
     matchCount,
     hasAnyItem: matchCount > 0 || (await hasItems(database)),

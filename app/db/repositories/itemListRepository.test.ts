@@ -19,7 +19,11 @@ async function listNames(itemFields: Partial<Item>[], request) {
     spaces: [CLOSET, DESK],
     items: itemFields.map(fields => buildItem(fields)),
   });
-  const items = await listItemsPage(database, buildRequest(request));
+  const items = await listItemsPage(
+    database,
+    buildRequest(request),
+    request.matchCount,
+  );
   return items.map(item => item.name);
 }
 
@@ -67,6 +71,18 @@ describe('search', () => {
 
     expect(names).toEqual(['Hat']);
   });
+
+  it.each([2, Infinity])(
+    'sorts the matches with a matchCount of %d',
+    async matchCount => {
+      const names = await listNames(
+        [{ name: 'Rain coat' }, { name: 'Hat' }, { name: 'Wool coat' }],
+        { filter: { searchText: 'coat' }, order: { sort: 'name' }, matchCount },
+      );
+
+      expect(names).toEqual(['Rain coat', 'Wool coat']);
+    },
+  );
 
   it('matches every item with blank text', async () => {
     const names = await listNames([{ name: 'Hat' }], {

@@ -29,6 +29,8 @@ import {
 
 const SUMMARY_COLUMNS = joinColumns(ITEM_SUMMARY_FIELDS);
 
+const MAX_RARE_MATCH_COUNT = 1000;
+
 const SORTS: Record<ItemSort, { index: SqlStatement; terms: SqlStatement }> = {
   newest: {
     index: sql`items_by_creation`,
@@ -66,37 +68,37 @@ function buildFilterClause(
     WHERE ${condition} AND containerName = ${containerName} AND containerName <> ''`;
 }
 
-function listSortedItems(
-  database: SqlDatabase,
-  filter: ItemFilter,
-  sort: ItemSort,
-  rowLimit: number,
-): Promise<ItemSummary[]> {
-  const fromClause = buildFilterClause(filter, sort);
-  return queryRows(
-    database,
-    sql`SELECT ${SUMMARY_COLUMNS} ${buildPageClause(fromClause, SORTS[sort].terms, rowLimit)}`,
-  );
-}
-
+/** `matchCount`, if the caller knows it, only selects the faster index. */
 export async function listItemsPage(
   database: SqlDatabase,
   { filter, order, rowLimit }: ItemPageRequest,
+  matchCount = Infinity,
 ): Promise<ItemSummary[]> {
+  // Only the index of `newest` holds searchKey. To find rare matches, the others would look up every item.
+  const isRareSearch =
+    filter.searchText !== '' && matchCount <= MAX_RARE_MATCH_COUNT;
+  const indexedSort = isRareSearch ? 'newest' : order.sort;
+
+  function listSortedItems(
+    status: ItemStatus | null,
+    limit: number,
+  ): Promise<ItemSummary[]> {
+    const fromClause = buildFilterClause({ ...filter, status }, indexedSort);
+    return queryRows(
+      database,
+      sql`SELECT ${SUMMARY_COLUMNS} ${buildPageClause(fromClause, SORTS[order.sort].terms, limit)}`,
+    );
+  }
+
   if (!order.isGroupedByStatus || filter.status !== null) {
-    return listSortedItems(database, filter, order.sort, rowLimit);
+    return listSortedItems(filter.status, rowLimit);
   }
   // One query per group, because ordering by status first would sort every match.
   let items: ItemSummary[] = [];
   for (const status of ITEM_STATUSES) {
     if (items.length < rowLimit) {
       items = items.concat(
-        await listSortedItems(
-          database,
-          { ...filter, status },
-          order.sort,
-          rowLimit - items.length,
-        ),
+        await listSortedItems(status, rowLimit - items.length),
       );
     }
   }

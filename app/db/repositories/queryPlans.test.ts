@@ -20,12 +20,21 @@ const DUE_CRITERIA = {
   unusedThresholdDays: 180,
 };
 
-function listFirstItem(database: SqlDatabase, filter = {}, sort = 'newest') {
-  return listItemsPage(database, {
-    filter: { ...EMPTY_ITEM_FILTER, ...filter },
-    order: { sort, isGroupedByStatus: false },
-    rowLimit: 1,
-  });
+function listFirstItem(
+  database: SqlDatabase,
+  filter = {},
+  sort = 'newest',
+  matchCount?: number,
+) {
+  return listItemsPage(
+    database,
+    {
+      filter: { ...EMPTY_ITEM_FILTER, ...filter },
+      order: { sort, isGroupedByStatus: false },
+      rowLimit: 1,
+    },
+    matchCount,
+  );
 }
 
 /** Returns the plan steps in which the queries of `read` access the table `items`. */
@@ -64,6 +73,14 @@ describe('item lists', () => {
       ]);
     },
   );
+
+  it('finds rare matches in the index that holds searchKey, whatever the sort', async () => {
+    const steps = await explainItemAccess(database =>
+      listFirstItem(database, { searchText: 'coat' }, 'name', 1),
+    );
+
+    expect(steps).toContainEqual(expect.stringContaining('items_by_creation'));
+  });
 
   it('seeks each status of a container', async () => {
     const filter = { spaceId: CLOSET.id, containerName: 'Box' };
