@@ -15,8 +15,6 @@ function toBatchCommand({ sql, params }: SqlStatement): BatchQueryCommand {
 
 export async function openDatabase(): Promise<SqlDatabase> {
   const connection = open({ name: DATABASE_FILE_NAME });
-  // Before Android 13, SQLite finds no temporary directory, so large statements would fail.
-  connection.execute('PRAGMA temp_store = MEMORY');
   const pendingOperations = new Set<Promise<unknown>>();
 
   function trackOperation<Result>(operation: Promise<Result>): Promise<Result> {
