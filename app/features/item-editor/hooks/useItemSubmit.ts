@@ -3,9 +3,12 @@ import { useState } from 'react';
 
 import type { Item } from '@app/domain/item';
 import { type ItemFormValues, toItemFields } from '@app/domain/itemForm';
+import type { ItemTransition } from '@app/domain/itemTransitions';
 import { getFieldErrors } from '@app/domain/operationError';
+import type { Space } from '@app/domain/space';
 import type { FieldErrors } from '@app/domain/validation';
 import { useDisposalPrompt } from '@app/hooks/useDisposalPrompt';
+import { useSpaces } from '@app/hooks/useSpaces';
 import { useWriteErrorToast } from '@app/hooks/useWriteErrorToast';
 import type { EndpointError } from '@app/redux/api';
 import { useSaveItemMutation } from '@app/redux/endpoints/items';
@@ -26,6 +29,18 @@ type ItemSubmit = {
   submitForm(onSaved: SaveListener): Promise<void>;
 };
 
+/** Names the space of a new item, because the screen under the editor may not show it. */
+function describeSave(
+  { updatedItem, statusChange }: ItemTransition,
+  spaces: Space[],
+): string {
+  const isNewItem = statusChange?.fromStatus === null;
+  const space = spaces.find(({ id }) => id === updatedItem.spaceId);
+  return isNewItem && space
+    ? `“${updatedItem.name}” added to ${space.name}`
+    : `“${updatedItem.name}” saved`;
+}
+
 export function useItemSubmit({
   itemId,
   getValues,
@@ -33,6 +48,7 @@ export function useItemSubmit({
   onInvalid,
 }: Options): ItemSubmit {
   const navigation = useNavigation();
+  const spaces = useSpaces();
   const promptDisposal = useDisposalPrompt();
   const showWriteError = useWriteErrorToast();
   const [saveItem] = useSaveItemMutation();
@@ -66,7 +82,7 @@ export function useItemSubmit({
     }
     setSubmitStatus('saved');
     const { updatedItem, statusChange } = result.data;
-    const message = `“${updatedItem.name}” saved`;
+    const message = describeSave(result.data, spaces);
     const isDisposal = statusChange?.toStatus === 'organized';
     onSaved(
       isDisposal ? await promptDisposal([itemId], message) : message,

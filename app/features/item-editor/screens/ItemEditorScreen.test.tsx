@@ -384,6 +384,16 @@ describe('Duplicate', () => {
     ]);
   });
 
+  it('says where the new item was added', async () => {
+    await renderItemDetail();
+
+    await saveDuplicate();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      '“Wool coat” added to Closet',
+    );
+  });
+
   it('gives the new item its own photo file', async () => {
     const { database, services, item } = await renderItemDetail({
       photoPath: createPhotoPath(),
