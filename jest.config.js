@@ -24,6 +24,8 @@ function createProject(platform, testMatch) {
     displayName: platform,
     roots: ['app', 'dev', 'test'],
     testMatch,
+    // Reading a global is slow in Jest's sandbox, and React reads these for each element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'Symbol'],
     testEnvironment: '<rootDir>/test/setup/environment.js',
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: [
@@ -40,6 +42,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // The first screen test of a run also waits for Babel to compile React Native.
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createProject('ios', ['**/*.test.ts?(x)']),

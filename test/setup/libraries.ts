@@ -21,3 +21,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+
+// React reads the time for each component, and the preset's mock would record every call.
+performance.now = Date.now;
+
+// React captures a stack for each element, and Jest raises Node's limit of 10 frames to 100.
+Error.stackTraceLimit = 10;
