@@ -44,3 +44,17 @@ export function buildItem(overrides: Partial<Item> = {}): Item {
     ...overrides,
   };
 }
+
+/** Builds "Item 1" to "Item `itemCount`", newest first. */
+export function buildNumberedItems(
+  itemCount: number,
+  overrides: Partial<Item> = {},
+) {
+  return Array.from({ length: itemCount }, (_, index) =>
+    buildItem({
+      name: `Item ${index + 1}`,
+      createdAt: getTimestampDaysAgo(index + 1),
+      ...overrides,
+    }),
+  );
+}

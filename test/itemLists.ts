@@ -1,28 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Item } from '@app/domain/item';
-
-import { buildItem, getTimestampDaysAgo } from './factories';
 import { renderTab } from './renderApp';
 import type { Seed } from './testContext';
 import { longPressButton, pressCheckbox } from './userActions';
 
 const ITEM_LABEL_PATTERN =
   /^(.+?), (Stored|To organize|Keepsake|Organized)(,|$)/;
-
-/** Builds "Item 1" to "Item `itemCount`", newest first. */
-export function buildNumberedItems(
-  itemCount: number,
-  overrides: Partial<Item> = {},
-) {
-  return Array.from({ length: itemCount }, (_, index) =>
-    buildItem({
-      name: `Item ${index + 1}`,
-      createdAt: getTimestampDaysAgo(index + 1),
-      ...overrides,
-    }),
-  );
-}
 
 export function renderItemsTab(seed: Seed = {}) {
   return renderTab('Items', seed);

@@ -1,12 +1,7 @@
 import { loadDataset } from '@app/db/repositories/datasetRepository';
 import { loadAllItems } from '@app/db/repositories/itemRepository';
-import { buildItem, CLOSET, DESK } from '@test/factories';
-import {
-  buildNumberedItems,
-  getListedNames,
-  renderItemsTab,
-  selectItems,
-} from '@test/itemLists';
+import { buildItem, buildNumberedItems, CLOSET, DESK } from '@test/factories';
+import { getListedNames, renderItemsTab, selectItems } from '@test/itemLists';
 import { renderApp } from '@test/renderApp';
 import { countTaps } from '@test/tapCounter';
 import { openTab, pressButton, pressRadio } from '@test/userActions';

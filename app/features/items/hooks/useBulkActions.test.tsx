@@ -2,13 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { findItem, loadAllItems } from '@app/db/repositories/itemRepository';
 import { createPhotoPath } from '@app/domain/photoPath';
-import { buildItem, CLOSET, DESK, NOW } from '@test/factories';
 import {
+  buildItem,
   buildNumberedItems,
-  getListedNames,
-  renderItemsTab,
-  selectItems,
-} from '@test/itemLists';
+  CLOSET,
+  DESK,
+  NOW,
+} from '@test/factories';
+import { getListedNames, renderItemsTab, selectItems } from '@test/itemLists';
 import { failNextCommit, listPhotoFiles } from '@test/testContext';
 import { fillField, pressButton } from '@test/userActions';
 

@@ -2,12 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { loadAllItems } from '@app/db/repositories/itemRepository';
-import { buildItem } from '@test/factories';
-import {
-  buildNumberedItems,
-  renderItemsTab,
-  selectItems,
-} from '@test/itemLists';
+import { buildItem, buildNumberedItems } from '@test/factories';
+import { renderItemsTab, selectItems } from '@test/itemLists';
 import {
   pressAndroidBackButton,
   pressButton,

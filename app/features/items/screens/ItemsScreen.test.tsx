@@ -2,16 +2,13 @@ import { screen, within } from '@testing-library/react-native';
 
 import {
   buildItem,
+  buildNumberedItems,
   CLOSET,
   DESK,
   getTimestampDaysAgo,
   KITCHEN,
 } from '@test/factories';
-import {
-  buildNumberedItems,
-  getListedNames,
-  renderItemsTab,
-} from '@test/itemLists';
+import { getListedNames, renderItemsTab } from '@test/itemLists';
 import { renderApp } from '@test/renderApp';
 import { failQueriesDuring } from '@test/testContext';
 import {
