@@ -1,4 +1,4 @@
-import { listCardNames,pressDecision } from '@test/reviewActions';
+import { listCardNames, pressDecision } from '@test/reviewActions';
 import { fillField, openTab, pressButton, pressRadio } from '@test/userActions';
 
 import { measureLaunchWork, measureWork, type Scenario } from './measureWork';

@@ -6,7 +6,7 @@ import {
   pressCheckbox,
 } from '@test/userActions';
 
-import { measureWork } from './measureWork';
+import { measureLaunchWork, measureWork } from './measureWork';
 
 const ITEM_COUNT = 1000;
 
@@ -23,7 +23,7 @@ describe.each([
       act: () => fillField('Name', 'U'),
     });
 
-    expect(work).toMatchObject({ renderedItemNames: [], queries: [] });
+    expect(work).toMatchObject({ renderedNames: [], queries: [] });
   });
 
   it('renders no unchanged item after a save', async () => {
@@ -36,8 +36,8 @@ describe.each([
       act: () => pressButton('Save'),
     });
 
-    expect(work.renderedItemNames).toContain('Item 0');
-    expect(work.renderedItemNames).not.toContain('Item 4');
+    expect(work.renderedNames).toContain('Item 0');
+    expect(work.renderedNames).not.toContain('Item 4');
   });
 
   it('renders only the item that was checked', async () => {
@@ -49,6 +49,31 @@ describe.each([
       act: () => pressCheckbox(/^Item 4,/),
     });
 
-    expect(work.renderedItemNames).toEqual(['Item 4']);
+    expect(work.renderedNames).toEqual(['Item 4']);
+  });
+});
+
+describe('the grid of spaces', () => {
+  it('renders every card at launch', async () => {
+    const work = await measureLaunchWork(ITEM_COUNT);
+
+    expect(work.renderedNames).toEqual(['Closet', 'Desk', 'Kitchen']);
+  });
+
+  it('renders no card for a change of tab', async () => {
+    const work = await measureWork(ITEM_COUNT, {
+      act: () => openTab('Settings'),
+    });
+
+    expect(work.renderedNames).toEqual([]);
+  });
+
+  it('renders no card for a keystroke in the space editor', async () => {
+    const work = await measureWork(ITEM_COUNT, {
+      arrange: () => pressButton('Add space'),
+      act: () => fillField('Name', 'A'),
+    });
+
+    expect(work).toMatchObject({ renderedNames: [], queries: [] });
   });
 });

@@ -8,6 +8,8 @@ import { advanceTimers, flushUpdates } from '@test/userActions';
 
 import { createLargeHomeServices } from './largeHome';
 
+const LEADING_NAME_PATTERN = /^(?:Item \d+|Closet|Desk|Kitchen)(?=,)/;
+
 export type Scenario = {
   /** Runs after the launch, and is not measured. */
   arrange?(): Promise<unknown>;
@@ -36,9 +38,9 @@ async function recordWork(database, action: () => unknown) {
     queries: querySpy.mock.calls.map(([sql]) => sql),
     rowCount: results.flat().length,
     renderCount: renderedViews.length,
-    /** The items whose row or tile rendered. */
-    renderedItemNames: [...new Set(renderedLabels)].flatMap(
-      label => label?.match(/^Item \d+/) ?? [],
+    /** The item or space of each row, tile and card that rendered. */
+    renderedNames: [...new Set(renderedLabels)].flatMap(
+      label => label?.match(LEADING_NAME_PATTERN) ?? [],
     ),
   };
   [querySpy, ...renderSpies].forEach(spy => spy.mockRestore());
