@@ -4,10 +4,35 @@ import { storageNamespace } from './scenario';
 
 type Files = Map<string, Uint8Array>;
 
+/** Paths by content. Unlike an array, a Blob does not count toward the size limit of an IndexedDB value. */
+type SerializedFiles = Map<Blob, string[]>;
+
 // One value holds all initial files, so photos that share an array are stored once.
 const INITIAL_FILES_KEY = 'initialFiles';
 
 const fileStore = createStore(storageNamespace, 'files');
+
+function serializeFiles(files: Files): SerializedFiles {
+  const entriesByContent = Map.groupBy(files, ([, bytes]) => bytes);
+  return new Map(
+    [...entriesByContent].map(([bytes, fileEntries]) => [
+      new Blob([bytes.slice()]),
+      fileEntries.map(([path]) => path),
+    ]),
+  );
+}
+
+async function deserializeFiles(
+  serializedFiles: SerializedFiles,
+): Promise<Files> {
+  const fileEntries = await Promise.all(
+    [...serializedFiles].map(async ([blob, paths]) => {
+      const bytes = new Uint8Array(await blob.arrayBuffer());
+      return paths.map(path => [path, bytes] as const);
+    }),
+  );
+  return new Map(fileEntries.flat());
+}
 
 /** Returns the initial files with the persisted changes applied. */
 export async function loadFiles(
@@ -16,9 +41,11 @@ export async function loadFiles(
   const { [INITIAL_FILES_KEY]: initialFiles, ...changes } = Object.fromEntries(
     await entries<string>(fileStore),
   );
-  const files: Files = initialFiles ?? (await createInitialFiles());
+  const files = await (initialFiles
+    ? deserializeFiles(initialFiles)
+    : createInitialFiles());
   if (!initialFiles) {
-    await set(INITIAL_FILES_KEY, files, fileStore);
+    await set(INITIAL_FILES_KEY, serializeFiles(files), fileStore);
   }
   for (const [path, bytes] of Object.entries<Uint8Array | null>(changes)) {
     if (bytes) {
