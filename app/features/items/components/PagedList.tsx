@@ -4,7 +4,9 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+
+import { RowKeysContext, SlidingCell } from '@app/components/SlidingCell';
 
 import type { ItemListQuery } from '../hooks/useItemList';
 
@@ -19,6 +21,10 @@ export function PagedList<Entry extends { id: string }>({
   ...listProps
 }: Props<Entry>): ReactElement {
   const listRef = useRef<FlashListRef<Entry>>(null);
+  const rowKeys = useMemo(
+    () => listProps.data?.map(entry => entry.id) ?? [],
+    [listProps.data],
+  );
   useScrollToTop(listRef);
 
   useEffect(() => {
@@ -26,16 +32,19 @@ export function PagedList<Entry extends { id: string }>({
   }, [query.listKey]);
 
   return (
-    <FlashList
-      ref={listRef}
-      testID="item-list"
-      keyExtractor={entry => entry.id}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
-      onEndReached={query.loadMoreItems}
-      onEndReachedThreshold={1}
-      {...listProps}
-    />
+    <RowKeysContext value={rowKeys}>
+      <FlashList
+        ref={listRef}
+        testID="item-list"
+        keyExtractor={entry => entry.id}
+        CellRendererComponent={SlidingCell}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+        onEndReached={query.loadMoreItems}
+        onEndReachedThreshold={1}
+        {...listProps}
+      />
+    </RowKeysContext>
   );
 }

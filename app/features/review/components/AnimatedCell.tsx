@@ -1,70 +1,28 @@
-import {
-  createContext,
-  type ReactElement,
-  type Ref,
-  useContext,
-  useState,
-} from 'react';
-import {
-  StyleSheet,
-  type View,
-  type ViewProps,
-  type ViewStyle,
-} from 'react-native';
+import { createContext, type ReactElement, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import {
+  type CellProps,
+  RowKeysContext,
+  SlidingCell,
+} from '@app/components/SlidingCell';
 
 import { FADE_DURATION_MS } from '../hooks/useDecisionLock';
 
-const SLIDE_DURATION_MS = 200;
+/** While a row exits, no cell accepts touches. */
+export const ExitingRowKeyContext = createContext<string | null>(null);
 
-/** FlashList gives a cell its index, but not its row. */
-export const AnimatedCellContext = createContext<{
-  rows: { key: string }[];
-  /** While a row exits, no cell accepts touches. */
-  exitingRowKey: string | null;
-}>({ rows: [], exitingRowKey: null });
-
-type Props = Pick<ViewProps, 'children' | 'onLayout'> & {
-  ref: Ref<View>;
-  index: number;
-  style: ViewStyle & { top: number };
-};
-
-/** Whether the cell reached `index` with its row, rather than by being recycled for another row. */
-function useHasRowMoved(rowKey: string | undefined, index: number): boolean {
-  const [state, setState] = useState({ rowKey, index, hasMoved: false });
-  if (state.rowKey !== rowKey || state.index !== index) {
-    setState({ rowKey, index, hasMoved: state.rowKey === rowKey });
-  }
-  return state.hasMoved;
-}
-
-/**
- * Fades the exiting row and slides the rows whose index changed. A layout
- * animation would also move each recycled cell across the screen.
- */
+/** Fades the exiting row and slides the others. */
 export function AnimatedCell({
-  index,
-  style: { top, ...layoutStyle },
   children,
-  ...viewProps
-}: Props): ReactElement {
-  const { rows, exitingRowKey } = useContext(AnimatedCellContext);
-  const rowKey = rows[index]?.key;
-  const hasRowMoved = useHasRowMoved(rowKey, index);
+  ...cellProps
+}: CellProps): ReactElement {
+  const rowKey = useContext(RowKeysContext)[cellProps.index];
+  const exitingRowKey = useContext(ExitingRowKeyContext);
   const canAnimate = !useReducedMotion();
   return (
-    <Animated.View
-      {...viewProps}
-      style={[
-        layoutStyle,
-        {
-          transform: [{ translateY: top }],
-          transitionProperty: 'transform',
-          transitionDuration: canAnimate && hasRowMoved ? SLIDE_DURATION_MS : 0,
-        },
-      ]}
-    >
+    <SlidingCell {...cellProps}>
       <Animated.View
         style={[
           rowKey === exitingRowKey ? styles.hidden : styles.visible,
@@ -77,7 +35,7 @@ export function AnimatedCell({
       >
         {children}
       </Animated.View>
-    </Animated.View>
+    </SlidingCell>
   );
 }
 

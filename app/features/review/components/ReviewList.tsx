@@ -2,12 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RowKeysContext } from '@app/components/SlidingCell';
 import { useContentMargin } from '@app/components/useContentMargin';
 import type { ReviewItem } from '@app/domain/review';
 
 import { useDecisionLock } from '../hooks/useDecisionLock';
 import type { SaveDecision } from '../hooks/useSaveDecision';
-import { AnimatedCell, AnimatedCellContext } from './AnimatedCell';
+import { AnimatedCell, ExitingRowKeyContext } from './AnimatedCell';
 import { ReviewCard } from './ReviewCard';
 
 const TOAST_CLEARANCE = 100;
@@ -35,10 +36,7 @@ export function ReviewList({
 }: Props): ReactElement {
   const paddingHorizontal = useContentMargin();
   const { pendingItemId, submitDecision } = useDecisionLock(onDecide);
-  const cellContext = useMemo(
-    () => ({ rows, exitingRowKey: pendingItemId }),
-    [rows, pendingItemId],
-  );
+  const rowKeys = useMemo(() => rows.map(row => row.key), [rows]);
   const renderRow = useCallback(
     ({ item: row }: { item: ReviewRow }) =>
       'item' in row ? (
@@ -50,25 +48,27 @@ export function ReviewList({
   );
 
   return (
-    <AnimatedCellContext value={cellContext}>
-      <FlashList
-        testID="review-list"
-        data={rows}
-        keyExtractor={row => row.key}
-        getItemType={row => ('item' in row ? 'card' : row.key)}
-        renderItem={renderRow}
-        CellRendererComponent={AnimatedCell}
-        ListHeaderComponent={header}
-        ListHeaderComponentStyle={[
-          styles.header,
-          pendingItemId !== null && styles.locked,
-        ]}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={[styles.content, { paddingHorizontal }]}
-        onEndReached={onEndReached}
-        onEndReachedThreshold={2}
-      />
-    </AnimatedCellContext>
+    <RowKeysContext value={rowKeys}>
+      <ExitingRowKeyContext value={pendingItemId}>
+        <FlashList
+          testID="review-list"
+          data={rows}
+          keyExtractor={row => row.key}
+          getItemType={row => ('item' in row ? 'card' : row.key)}
+          renderItem={renderRow}
+          CellRendererComponent={AnimatedCell}
+          ListHeaderComponent={header}
+          ListHeaderComponentStyle={[
+            styles.header,
+            pendingItemId !== null && styles.locked,
+          ]}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={[styles.content, { paddingHorizontal }]}
+          onEndReached={onEndReached}
+          onEndReachedThreshold={2}
+        />
+      </ExitingRowKeyContext>
+    </RowKeysContext>
   );
 }
 
