@@ -28,6 +28,7 @@ import type { SpacesStackParams, TabParams } from './routeTypes';
 import { SettingsNavigator } from './SettingsNavigator';
 import { SpacesNavigator } from './SpacesNavigator';
 import { TabBar } from './TabBar';
+import { TabButton } from './TabButton';
 
 const MAX_BADGE_COUNT = 99;
 // A longer title reaches the header's buttons on a small phone.
@@ -105,6 +106,7 @@ export function TabNavigator(): ReactElement {
         headerShown: false,
         title: TABS[route.name].label,
         tabBarAccessibilityLabel: TABS[route.name].label,
+        tabBarButton: props => <TabButton {...props} />,
         tabBarButtonTestID: `tab-${TABS[route.name].label}`,
         tabBarIcon: ({ focused, color }) => (
           <Icon
