@@ -10,6 +10,7 @@ export type Overlays = {
   showToast(options: ToastOptions): () => void;
   /** Like `showToast`, but beneath the enclosing modal, so it outlasts the modal closing. */
   showRootToast(options: ToastOptions): () => void;
+  hideCurrentToast(): void;
   /** Resolves to the value given to `closeSheet`, or to undefined if the user dismisses the sheet. */
   showSheet<Result>(
     renderContent: (closeSheet: (result?: Result) => void) => ReactNode,

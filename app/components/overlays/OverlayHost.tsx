@@ -3,6 +3,7 @@ import {
   type ReactElement,
   type ReactNode,
   useContext,
+  useEffect,
   useMemo,
   useState,
 } from 'react';
@@ -101,10 +102,14 @@ export function OverlayHost({
     return {
       showToast,
       showRootToast: parentOverlays?.showRootToast ?? showToast,
+      hideCurrentToast: () => setToast(null),
       showSheet,
       runWithProgress,
     };
   }, [parentOverlays]);
+
+  // On Android, the parent's toast would cover the bottom of this modal.
+  useEffect(() => parentOverlays?.hideCurrentToast(), [parentOverlays]);
 
   return (
     <OverlayContext value={overlays}>

@@ -31,7 +31,13 @@ export function ProgressDialog({ title, percent }: Props): ReactElement {
       <View
         role="dialog"
         aria-label={title}
-        style={[styles.dialog, { backgroundColor: colors.surface }]}
+        style={[
+          styles.dialog,
+          {
+            backgroundColor: colors.surface,
+            borderColor: colors.overlayOutline,
+          },
+        ]}
       >
         <ActivityIndicator aria-hidden size="large" color={colors.accent} />
         <AppText weight="semibold" style={styles.text}>
@@ -53,6 +59,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 300,
     padding: 24,
+    borderWidth: 1,
     borderRadius: RADIUS.card,
   },
   text: { textAlign: 'center' },

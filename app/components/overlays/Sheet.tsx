@@ -59,6 +59,8 @@ export function Sheet({
 
   return (
     <View
+      // A flattened view receives no escape gesture.
+      collapsable={false}
       aria-hidden={!isOpen}
       onAccessibilityEscape={onDismiss}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
@@ -88,7 +90,11 @@ export function Sheet({
         onClose={handleClose}
         style={[
           styles.sheet,
-          { marginHorizontal, backgroundColor: colors.sheet },
+          {
+            marginHorizontal,
+            backgroundColor: colors.sheet,
+            outlineColor: colors.overlayOutline,
+          },
         ]}
       >
         <BottomSheetScrollView
@@ -111,6 +117,8 @@ const styles = StyleSheet.create({
   closing: { pointerEvents: 'none' },
   sheet: {
     overflow: 'hidden',
+    outlineStyle: 'solid',
+    outlineWidth: 1,
     borderTopLeftRadius: 26,
     borderTopRightRadius: 26,
   },

@@ -23,7 +23,7 @@ export function Toast({
   bottomOffset,
   onHide,
 }: Props): ReactElement {
-  const { toastColors } = useTheme();
+  const { colors, toastColors } = useTheme();
   const margin = useContentMargin();
   const bottom = useSafeAreaInsets().bottom + bottomOffset;
   useAnnouncement(message);
@@ -45,7 +45,13 @@ export function Toast({
     >
       <Animated.View
         entering={FadeInDown.duration(180)}
-        style={[styles.toast, { backgroundColor: toastColors.background }]}
+        style={[
+          styles.toast,
+          {
+            backgroundColor: toastColors.background,
+            borderColor: colors.overlayOutline,
+          },
+        ]}
       >
         <AppText
           role="alert"
@@ -78,6 +84,7 @@ const styles = StyleSheet.create({
   container: { position: 'absolute', marginBottom: 12 },
   toast: {
     flexDirection: 'row',
+    borderWidth: 1,
     borderRadius: RADIUS.section,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },

@@ -7,12 +7,18 @@ import { Button } from '@app/components/Button';
 import { ListSection } from '@app/components/ListSection';
 import { useContentMargin } from '@app/components/useContentMargin';
 import type { MenuOptions } from '@app/services/DialogPresenter';
+import { RADIUS } from '@app/theme/theme';
+import { useTheme } from '@app/theme/ThemeProvider';
 
 type Props = MenuOptions & { onClose(): void };
 
 export function ActionMenu({ title, actions, onClose }: Props): ReactElement {
   const marginHorizontal = useContentMargin() - 6;
   const marginBottom = Math.max(useSafeAreaInsets().bottom, 10);
+  const groupStyle = [
+    styles.group,
+    { borderColor: useTheme().colors.overlayOutline },
+  ];
   return (
     <>
       <Pressable
@@ -26,7 +32,7 @@ export function ActionMenu({ title, actions, onClose }: Props): ReactElement {
         aria-label={title ?? 'Menu'}
         style={[styles.menu, { marginHorizontal, marginBottom }]}
       >
-        <ScrollView>
+        <ScrollView style={groupStyle}>
           <ListSection separatorInset="none">
             {title !== undefined && (
               <AppText
@@ -57,7 +63,7 @@ export function ActionMenu({ title, actions, onClose }: Props): ReactElement {
           label="Cancel"
           variant="secondary"
           onPress={onClose}
-          style={styles.button}
+          style={[styles.button, groupStyle]}
         />
       </View>
     </>
@@ -67,6 +73,7 @@ export function ActionMenu({ title, actions, onClose }: Props): ReactElement {
 const styles = StyleSheet.create({
   backdrop: { flex: 1, minHeight: 80 },
   menu: { flexShrink: 1, gap: 8 },
+  group: { borderWidth: 1, borderRadius: RADIUS.section },
   title: { padding: 14, textAlign: 'center' },
   button: { minHeight: 56 },
 });

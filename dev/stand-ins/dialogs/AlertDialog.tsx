@@ -25,7 +25,10 @@ export function AlertDialog({
     <View
       role="alertdialog"
       aria-label={title}
-      style={[styles.dialog, { backgroundColor: colors.surface }]}
+      style={[
+        styles.dialog,
+        { backgroundColor: colors.surface, borderColor: colors.overlayOutline },
+      ]}
     >
       <View style={styles.texts}>
         <AppText role="heading" weight="semibold">
@@ -56,9 +59,11 @@ export function AlertDialog({
 const styles = StyleSheet.create({
   dialog: {
     gap: 14,
-    width: 300,
+    width: '90%',
+    maxWidth: 304,
     margin: 'auto',
     padding: 16,
+    borderWidth: 1,
     borderRadius: 26,
   },
   texts: { gap: 6, padding: 6 },
