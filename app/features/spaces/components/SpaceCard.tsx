@@ -1,48 +1,29 @@
 import type { ReactElement } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { AppText } from '@app/components/AppText';
 import { describeStatusCounts } from '@app/components/describeStatusCounts';
 import { IconTile } from '@app/components/IconTile';
-import { StatusIcon } from '@app/components/StatusIcon';
 import { Touchable } from '@app/components/Touchable';
 import { formatCount } from '@app/domain/formatting';
 import type { SpaceSummary } from '@app/domain/space';
-import {
-  ITEM_STATUSES,
-  type StatusCounts,
-  sumStatusCounts,
-} from '@app/domain/status';
+import { sumStatusCounts } from '@app/domain/status';
 import { RADIUS } from '@app/theme/theme';
 import { useTheme } from '@app/theme/ThemeProvider';
 
 import { PhotoMosaic } from './PhotoMosaic';
+import { StatusCountRow } from './StatusCountRow';
 
 export const DRAG_ACTIVATION_DELAY_MS = 350;
+
+const MIN_SCREEN_WIDTH_FOR_TOTAL = 360;
+const MAX_SINGLE_LINE_NAME_LENGTH = 9;
 
 const REORDER_ACTIONS = [
   { name: 'moveEarlier', label: 'Move earlier' },
   { name: 'moveLater', label: 'Move later' },
 ];
-
-function StatusCountRow({ counts }: { counts: StatusCounts }): ReactElement {
-  return (
-    <View style={styles.counts}>
-      {ITEM_STATUSES.map(status => (
-        <View key={status} style={styles.count}>
-          <StatusIcon status={status} size={14} />
-          <AppText
-            variant="footnote"
-            weight="semibold"
-            tone={counts[status] > 0 ? 'text' : 'textSecondary'}
-          >
-            {formatCount(counts[status])}
-          </AppText>
-        </View>
-      ))}
-    </View>
-  );
-}
 
 type Props = {
   space: SpaceSummary;
@@ -58,6 +39,8 @@ export function SpaceCard({
   onMoveLater,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const canFitTotal = useSafeAreaFrame().width >= MIN_SCREEN_WIDTH_FOR_TOTAL;
+  const isNameLong = space.name.length > MAX_SINGLE_LINE_NAME_LENGTH;
   const itemCount = sumStatusCounts(space.statusCounts);
 
   function handleAccessibilityAction({
@@ -85,10 +68,14 @@ export function SpaceCard({
       <View style={styles.details}>
         <View style={styles.titleRow}>
           <IconTile icon={space.icon} colorHex={space.colorHex} size={28} />
-          <AppText weight="semibold" numberOfLines={1} style={styles.name}>
+          <AppText
+            weight="semibold"
+            numberOfLines={isNameLong ? 2 : 1}
+            style={[styles.name, isNameLong && styles.longName]}
+          >
             {space.name}
           </AppText>
-          {itemCount > 0 && (
+          {itemCount > 0 && canFitTotal && (
             <AppText variant="callout" tone="textSecondary">
               {formatCount(itemCount)}
             </AppText>
@@ -108,14 +95,14 @@ export function SpaceCard({
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: RADIUS.card },
-  details: { gap: 8, paddingHorizontal: 11, paddingTop: 10, paddingBottom: 12 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 7 },
-  name: { flex: 1 },
-  counts: {
+  details: { gap: 6, paddingHorizontal: 11, paddingTop: 8, paddingBottom: 12 },
+  // Fits two lines of a long name, so that all cards have one height.
+  titleRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 2,
+    alignItems: 'center',
+    gap: 7,
+    minHeight: 34,
   },
-  count: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  name: { flex: 1 },
+  longName: { fontSize: 14, lineHeight: 17 },
 });
