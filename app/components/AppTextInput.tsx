@@ -1,5 +1,10 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from 'react-native';
 
 import { useTheme } from '@app/theme/ThemeProvider';
 import { TEXT_STYLES } from '@app/theme/typography';
@@ -20,6 +25,7 @@ export function AppTextInput({
     <TextInput
       aria-label={label}
       cursorColor={colors.accent}
+      selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
       placeholderTextColor={colors.textSecondary}
       {...inputProps}
       style={[styles.input, { color: colors.text }, style]}

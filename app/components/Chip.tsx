@@ -56,6 +56,8 @@ export function Chip({
           variant="callout"
           weight="medium"
           tone={isSelected ? 'onAccent' : 'text'}
+          numberOfLines={1}
+          style={styles.label}
         >
           {label}
         </AppText>
@@ -87,4 +89,5 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
     borderRadius: RADIUS.pill,
   },
+  label: { maxWidth: 220 },
 });

@@ -44,9 +44,9 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: 24,
+    paddingVertical: 16,
   },
-  title: { marginTop: 24, fontSize: 24, textAlign: 'center' },
-  message: { maxWidth: 320, marginTop: 10, textAlign: 'center' },
-  action: { minWidth: 240, maxWidth: '100%', marginTop: 22 },
+  title: { marginTop: 20, fontSize: 24, textAlign: 'center' },
+  message: { maxWidth: 320, marginTop: 8, textAlign: 'center' },
+  action: { minWidth: 240, maxWidth: '100%', marginTop: 20 },
 });

@@ -5,7 +5,7 @@ import { SPACING } from '@app/theme/theme';
 import { useTheme } from '@app/theme/ThemeProvider';
 
 import { AppText, type TextTone } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 type Props = {
@@ -27,6 +27,13 @@ type Props = {
   isDisabled?: boolean;
   onPress?(): void;
 };
+
+function getChevronIcon(isExpanded: boolean | undefined): IconName {
+  if (isExpanded === undefined) {
+    return 'chevron-right';
+  }
+  return isExpanded ? 'chevron-up' : 'chevron-down';
+}
 
 export function ListRow({
   title,
@@ -70,7 +77,7 @@ export function ListRow({
       {hasChevron && (
         <View style={styles.chevron}>
           <Icon
-            name={isExpanded ? 'chevron-down' : 'chevron-right'}
+            name={getChevronIcon(isExpanded)}
             size={22}
             color={colors.textSecondary}
           />

@@ -21,6 +21,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   const { colors } = useTheme();
+  // Until there is a value, every segment looks like a button.
+  const isUnanswered = value === null;
   return (
     <View
       role="radiogroup"
@@ -41,7 +43,7 @@ export function SegmentedControl<Value extends string>({
             <View
               style={[
                 styles.segment,
-                isSelected && [
+                (isSelected || isUnanswered) && [
                   styles.selected,
                   { backgroundColor: colors.selectedSegment },
                 ],

@@ -12,9 +12,12 @@ import { Icon } from './Icon';
 type Props = { status: ItemStatus };
 
 export function StatusBadge({ status }: Props): ReactElement {
-  const { text, tint } = useTheme().getStatusColors(status);
+  const { colors, getStatusColors } = useTheme();
+  const { text, tint } = getStatusColors(status);
+  // The gray tint is invisible on the screen's background.
+  const backgroundColor = status === 'organized' ? colors.fill : tint;
   return (
-    <View style={[styles.badge, { backgroundColor: tint }]}>
+    <View style={[styles.badge, { backgroundColor }]}>
       <Icon name={STATUS_ICONS[status]} size={13} color={text} />
       <AppText variant="footnote" weight="semibold" style={{ color: text }}>
         {STATUS_LABELS[status]}

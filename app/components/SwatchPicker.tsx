@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { capitalizeText } from '@app/domain/text';
 import { RADIUS, SWATCHES } from '@app/theme/theme';
 import { useTheme } from '@app/theme/ThemeProvider';
 
@@ -9,7 +10,7 @@ import { RadioGrid } from './RadioGrid';
 
 const OPTIONS = Object.entries(SWATCHES).map(([name, { light }]) => ({
   value: light,
-  label: name.charAt(0).toUpperCase() + name.slice(1),
+  label: capitalizeText(name),
 }));
 
 type Props = { label: string; value: string; onChange(colorHex: string): void };

@@ -35,5 +35,5 @@ export function NoticeSheet({
 }
 
 const styles = StyleSheet.create({
-  sheet: { paddingHorizontal: SPACING.screenMargin },
+  sheet: { paddingTop: 12, paddingHorizontal: SPACING.screenMargin },
 });

@@ -6,6 +6,7 @@ import {
   useRef,
 } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useContentMargin } from '@app/components/useContentMargin';
 import type {
@@ -25,6 +26,7 @@ export function ThumbnailStrip({ batch, dispatch }: Props): ReactElement {
   const { photos, selectedId } = batch;
   const listRef = useRef<FlatList<BatchPhoto>>(null);
   const margin = useContentMargin();
+  const isMotionReduced = useReducedMotion();
   const targetIndex =
     selectedId === null
       ? photos.length - 1
@@ -37,8 +39,11 @@ export function ThumbnailStrip({ batch, dispatch }: Props): ReactElement {
 
   const scrollToTarget = useCallback(() => {
     const firstIndex = Math.max(0, targetIndex - PRECEDING_THUMBNAIL_COUNT);
-    listRef.current?.scrollToOffset({ offset: firstIndex * THUMBNAIL_SIZE });
-  }, [targetIndex]);
+    listRef.current?.scrollToOffset({
+      offset: firstIndex * THUMBNAIL_SIZE,
+      animated: !isMotionReduced,
+    });
+  }, [targetIndex, isMotionReduced]);
   useEffect(scrollToTarget, [scrollToTarget]);
 
   return (

@@ -88,7 +88,7 @@ export function SpaceReviewScreen({
 
   return (
     <>
-      <ScreenHeader title={space?.name ?? ''} />
+      <ScreenHeader title={`Review ${space?.name ?? ''}`} />
       {renderContent()}
     </>
   );

@@ -10,6 +10,7 @@ import { formatCount, pluralize } from '@app/domain/formatting';
 import type { ImportBlocker } from '@app/domain/spreadsheet/importBlocker';
 import { MAX_NEW_SPACE_COUNT } from '@app/domain/spreadsheet/importLimits';
 import { SPACING } from '@app/theme/theme';
+import { useTheme } from '@app/theme/ThemeProvider';
 import { MAX_BAR_FONT_SCALE } from '@app/theme/typography';
 
 const BLOCKER_MESSAGES: Record<ImportBlocker, string> = {
@@ -35,11 +36,18 @@ export function ImportBar({
   isBusy,
   onImport,
 }: Props): ReactElement {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const paddingHorizontal = useContentMargin();
   const paddingBottom = Math.max(insets.bottom, SPACING.screenMargin);
   return (
-    <View style={[styles.bar, { paddingHorizontal, paddingBottom }]}>
+    <View
+      style={[
+        styles.bar,
+        { paddingHorizontal, paddingBottom },
+        { backgroundColor: colors.surface, borderColor: colors.separator },
+      ]}
+    >
       {blocker && (
         <AppText
           variant="footnote"
@@ -63,6 +71,6 @@ export function ImportBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: 8, paddingTop: 10 },
+  bar: { gap: 8, paddingTop: 12, borderTopWidth: StyleSheet.hairlineWidth },
   message: { textAlign: 'center' },
 });
