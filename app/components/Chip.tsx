@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minWidth: SPACING.minTouchTarget,
     minHeight: SPACING.minTouchTarget,
+    paddingVertical: 5,
   },
   chip: {
     flexDirection: 'row',

@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     justifyContent: 'center',
     minHeight: SPACING.minTouchTarget,
+    paddingVertical: 5,
   },
   content: { flexDirection: 'row', alignItems: 'center', gap: 1 },
   pill: {

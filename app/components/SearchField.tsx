@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@app/theme/theme';
 import { useTheme } from '@app/theme/ThemeProvider';
+import { MAX_BAR_FONT_SCALE } from '@app/theme/typography';
 
 import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
@@ -12,7 +13,7 @@ import { Touchable } from './Touchable';
 const MAX_SEARCH_LENGTH = 200;
 
 type Props = {
-  /** The accessible name and the placeholder. */
+  /** The accessible name, and the placeholder at text sizes where it fits. */
   label: string;
   value: string;
   onChangeText(text: string): void;
@@ -24,12 +25,13 @@ export function SearchField({
   onChangeText,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.field, { backgroundColor: colors.fill }]}>
       <Icon name="magnify" size={20} color={colors.textSecondary} />
       <AppTextInput
         label={label}
-        placeholder={label}
+        placeholder={fontScale > MAX_BAR_FONT_SCALE ? 'Search' : label}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: 70,
     paddingRight: 12,
-    paddingVertical: 8,
+    paddingVertical: 6,
   },
   texts: { flex: 1 },
   containerLine: { flexDirection: 'row', alignItems: 'center', gap: 3 },

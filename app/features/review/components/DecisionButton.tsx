@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   quarter: { minWidth: 54 },
-  half: { flexDirection: 'row', flexBasis: '40%' },
+  half: { flexDirection: 'row', flexBasis: '40%', paddingHorizontal: 6 },
   full: { flexDirection: 'row', flexBasis: '100%' },
   label: { flexShrink: 1, textAlign: 'center' },
 });
