@@ -20,6 +20,18 @@ async function getOneRowList(filter: Partial<ItemFilter>) {
   });
 }
 
+it.each([
+  [null, SCARF.name],
+  ['stored', HAT.name],
+])(
+  'lists the newest match of a search with status %s',
+  async (status, name) => {
+    const list = await getOneRowList({ searchText: 'wool', status });
+
+    expect(list.items).toMatchObject([{ name }]);
+  },
+);
+
 it('counts the matches beyond rowLimit', async () => {
   const list = await getOneRowList({ searchText: 'wool', status: 'stored' });
 

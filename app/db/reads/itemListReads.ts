@@ -5,7 +5,7 @@ import { type StatusCounts, sumStatusCounts } from '@app/domain/status';
 import type { DataContext } from '../DataContext';
 import { countDueItems, getDueCriteria } from '../repositories/dueRepository';
 import {
-  countItemsByStatus,
+  findMatches,
   hasItems,
   listItemsPage,
   listMatchingItemIds,
@@ -17,7 +17,7 @@ export async function getItemList(
   request: ItemListRequest,
 ): Promise<ItemList> {
   const { filter, order, hasMatchingIds } = request;
-  const statusCounts = await countItemsByStatus(database, {
+  const { statusCounts, rowIdsJson } = await findMatches(database, {
     ...filter,
     status: null,
   });
@@ -26,7 +26,7 @@ export async function getItemList(
     : sumStatusCounts(statusCounts);
   return {
     items:
-      matchCount > 0 ? await listItemsPage(database, request, matchCount) : [],
+      matchCount > 0 ? await listItemsPage(database, request, rowIdsJson) : [],
     order,
     matchCount,
     hasAnyItem: matchCount > 0 || (await hasItems(database)),
@@ -42,11 +42,12 @@ export async function getSpaceCounts(
   spaceId: string,
 ): Promise<{ statusCounts: StatusCounts; dueCount: number }> {
   const dueCriteria = await getDueCriteria(database, clock.getNow(), spaceId);
+  const { statusCounts } = await findMatches(database, {
+    ...EMPTY_ITEM_FILTER,
+    spaceId,
+  });
   return {
-    statusCounts: await countItemsByStatus(database, {
-      ...EMPTY_ITEM_FILTER,
-      spaceId,
-    }),
+    statusCounts,
     dueCount: await countDueItems(database, dueCriteria),
   };
 }

@@ -19,11 +19,7 @@ async function listNames(itemFields: Partial<Item>[], request) {
     spaces: [CLOSET, DESK],
     items: itemFields.map(fields => buildItem(fields)),
   });
-  const items = await listItemsPage(
-    database,
-    buildRequest(request),
-    request.matchCount,
-  );
+  const items = await listItemsPage(database, buildRequest(request));
   return items.map(item => item.name);
 }
 
@@ -72,17 +68,14 @@ describe('search', () => {
     expect(names).toEqual(['Hat']);
   });
 
-  it.each([2, Infinity])(
-    'sorts the matches with a matchCount of %d',
-    async matchCount => {
-      const names = await listNames(
-        [{ name: 'Rain coat' }, { name: 'Hat' }, { name: 'Wool coat' }],
-        { filter: { searchText: 'coat' }, order: { sort: 'name' }, matchCount },
-      );
+  it('sorts the matches', async () => {
+    const names = await listNames(
+      [{ name: 'Rain coat' }, { name: 'Lamp' }, { name: 'Wool coat' }],
+      { filter: { searchText: 'coat' }, order: { sort: 'name' } },
+    );
 
-      expect(names).toEqual(['Rain coat', 'Wool coat']);
-    },
-  );
+    expect(names).toEqual(['Rain coat', 'Wool coat']);
+  });
 
   it('matches every item with blank text', async () => {
     const names = await listNames([{ name: 'Hat' }], {

@@ -10,6 +10,7 @@ import {
   ITEM_STATUSES,
   type ItemStatus,
   type StatusCounts,
+  sumStatusCounts,
 } from '@app/domain/status';
 import type { SqlDatabase, SqlStatement } from '@app/services/SqlDatabase';
 
@@ -31,6 +32,19 @@ const SUMMARY_COLUMNS = joinColumns(ITEM_SUMMARY_FIELDS);
 
 const MAX_RARE_MATCH_COUNT = 1000;
 
+type Matches = {
+  statusCounts: StatusCounts;
+  /** The matching rows, if the filter is a search with at most `MAX_RARE_MATCH_COUNT` matches. */
+  rowIdsJson: string | null;
+};
+
+/** `rowIds` is comma-separated. */
+type MatchesRow = {
+  status: ItemStatus;
+  itemCount: number;
+  rowIds: string | null;
+};
+
 const SORTS: Record<ItemSort, { index: SqlStatement; terms: SqlStatement }> = {
   newest: {
     index: sql`items_by_creation`,
@@ -48,17 +62,20 @@ const SORTS: Record<ItemSort, { index: SqlStatement; terms: SqlStatement }> = {
   },
 };
 
+/** A null `status` lists every status, so SQLite can seek to the start of each sorted range. */
+function buildStatusCondition(status: ItemStatus | null): SqlStatement {
+  return sql`status IN ${buildValueList(status ? [status] : ITEM_STATUSES)}`;
+}
+
 /** Builds the `FROM … WHERE …` clause of the items that match `filter`. */
 function buildFilterClause(
   { searchText, status, spaceId, containerName }: ItemFilter,
   sort: ItemSort = 'newest',
 ): SqlStatement {
-  // Listing every status lets SQLite seek to the start of each sorted range.
-  const statuses = buildValueList(status ? [status] : ITEM_STATUSES);
   // Unlike LIKE, instr has no wildcards to escape.
   const condition = parseSearchTerms(searchText).reduce(
     (left, term) => sql`${left} AND instr(searchKey, ${term}) > 0`,
-    sql`${buildSpaceCondition(spaceId)} AND status IN ${statuses}`,
+    sql`${buildSpaceCondition(spaceId)} AND ${buildStatusCondition(status)}`,
   );
   if (containerName === null) {
     return sql`FROM items INDEXED BY ${SORTS[sort].index} WHERE ${condition}`;
@@ -68,22 +85,28 @@ function buildFilterClause(
     WHERE ${condition} AND containerName = ${containerName} AND containerName <> ''`;
 }
 
-/** `matchCount`, if the caller knows it, only selects the faster index. */
+function buildRowIdsClause(
+  rowIdsJson: string,
+  status: ItemStatus | null,
+): SqlStatement {
+  return sql`FROM items NOT INDEXED
+    WHERE rowid IN (SELECT value FROM json_each(${rowIdsJson})) AND ${buildStatusCondition(status)}`;
+}
+
+/** With `rowIdsJson` from `findMatches`, it reads those rows instead of searching again. */
 export async function listItemsPage(
   database: SqlDatabase,
   { filter, order, rowLimit }: ItemPageRequest,
-  matchCount = Infinity,
+  rowIdsJson: string | null = null,
 ): Promise<ItemSummary[]> {
-  // Only the index of `newest` holds searchKey. To find rare matches, the others would look up every item.
-  const isRareSearch =
-    filter.searchText !== '' && matchCount <= MAX_RARE_MATCH_COUNT;
-  const indexedSort = isRareSearch ? 'newest' : order.sort;
-
   function listSortedItems(
     status: ItemStatus | null,
     limit: number,
   ): Promise<ItemSummary[]> {
-    const fromClause = buildFilterClause({ ...filter, status }, indexedSort);
+    const fromClause =
+      rowIdsJson === null
+        ? buildFilterClause({ ...filter, status }, order.sort)
+        : buildRowIdsClause(rowIdsJson, status);
     return queryRows(
       database,
       sql`SELECT ${SUMMARY_COLUMNS} ${buildPageClause(fromClause, SORTS[order.sort].terms, limit)}`,
@@ -105,30 +128,39 @@ export async function listItemsPage(
   return items;
 }
 
-/** Builds a query with one row per space and status. */
-function buildCountsQuery(filter: ItemFilter): SqlStatement {
-  const isFilteredOnlyBySpace =
-    filter.status === null &&
-    filter.containerName === null &&
-    parseSearchTerms(filter.searchText).length === 0;
-  return isFilteredOnlyBySpace
-    ? sql`SELECT status, itemCount FROM item_counts WHERE ${buildSpaceCondition(filter.spaceId)}`
-    : sql`SELECT status, count(*) AS itemCount ${buildFilterClause(filter)} GROUP BY spaceId, status`;
+/** Builds a query with one row per space and status. Only a search has `rowIds`. */
+function buildMatchesQuery(filter: ItemFilter): SqlStatement {
+  const isSearch = parseSearchTerms(filter.searchText).length > 0;
+  if (!isSearch && filter.status === null && filter.containerName === null) {
+    return sql`SELECT status, itemCount, NULL AS rowIds
+      FROM item_counts WHERE ${buildSpaceCondition(filter.spaceId)}`;
+  }
+  const rowIds = isSearch ? sql`group_concat(rowid)` : null;
+  return sql`SELECT status, count(*) AS itemCount, ${rowIds} AS rowIds
+    ${buildFilterClause(filter)} GROUP BY spaceId, status`;
 }
 
-export async function countItemsByStatus(
+export async function findMatches(
   database: SqlDatabase,
   filter: ItemFilter,
-): Promise<StatusCounts> {
-  const rows = await queryRows<{ status: ItemStatus; itemCount: number }>(
+): Promise<Matches> {
+  const rows = await queryRows<MatchesRow>(
     database,
-    sql`SELECT status, sum(itemCount) AS itemCount FROM (${buildCountsQuery(filter)}) GROUP BY status`,
+    sql`SELECT status, sum(itemCount) AS itemCount, group_concat(rowIds) AS rowIds
+      FROM (${buildMatchesQuery(filter)}) GROUP BY status`,
   );
   const statusCounts = createEmptyStatusCounts();
   for (const { status, itemCount } of rows) {
     statusCounts[status] = itemCount;
   }
-  return statusCounts;
+  const rowIdLists = rows.flatMap(row => row.rowIds ?? []);
+  const isRareSearch =
+    rowIdLists.length > 0 &&
+    sumStatusCounts(statusCounts) <= MAX_RARE_MATCH_COUNT;
+  return {
+    statusCounts,
+    rowIdsJson: isRareSearch ? `[${rowIdLists.join(',')}]` : null,
+  };
 }
 
 export function listMatchingItemIds(

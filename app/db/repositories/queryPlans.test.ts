@@ -8,7 +8,7 @@ import { openTestContext } from '@test/testContext';
 
 import { listMonthDisposalCounts } from './disposalRepository';
 import { countDueItems } from './dueRepository';
-import { countItemsByStatus, listItemsPage } from './itemListRepository';
+import { findMatches, listItemsPage } from './itemListRepository';
 import { getOwnedValue } from './itemRepository';
 import { listDueItems } from './reviewRepository';
 import { listSpaceSummaries } from './spaceRepository';
@@ -24,7 +24,7 @@ function listFirstItem(
   database: SqlDatabase,
   filter = {},
   sort = 'newest',
-  matchCount?: number,
+  rowIdsJson?: string,
 ) {
   return listItemsPage(
     database,
@@ -33,7 +33,7 @@ function listFirstItem(
       order: { sort, isGroupedByStatus: false },
       rowLimit: 1,
     },
-    matchCount,
+    rowIdsJson,
   );
 }
 
@@ -74,12 +74,15 @@ describe('item lists', () => {
     },
   );
 
-  it('finds rare matches in the index that holds searchKey, whatever the sort', async () => {
+  it('reads the known matches of a search without scanning an index', async () => {
     const steps = await explainItemAccess(database =>
-      listFirstItem(database, { searchText: 'coat' }, 'name', 1),
+      listFirstItem(database, { searchText: 'coat' }, 'name', '[1]'),
     );
 
-    expect(steps).toContainEqual(expect.stringContaining('items_by_creation'));
+    expect(steps).toEqual([
+      expect.stringContaining('(rowid=?)'),
+      expect.stringContaining('(rowid=?)'),
+    ]);
   });
 
   it('seeks each status of a container', async () => {
@@ -123,7 +126,7 @@ describe('item lists', () => {
 
   it('counts by status without reading items', async () => {
     const steps = await explainItemAccess(database =>
-      countItemsByStatus(database, EMPTY_ITEM_FILTER),
+      findMatches(database, EMPTY_ITEM_FILTER),
     );
 
     expect(steps).toEqual([]);
@@ -133,7 +136,7 @@ describe('item lists', () => {
     const filter = { ...EMPTY_ITEM_FILTER, searchText: 'coat' };
 
     const steps = await explainItemAccess(database =>
-      countItemsByStatus(database, filter),
+      findMatches(database, filter),
     );
 
     expect(steps).toEqual([

@@ -48,6 +48,18 @@ export function listSpaces(database: SqlDatabase): Promise<Space[]> {
   );
 }
 
+export async function hasSpace(
+  database: SqlDatabase,
+  spaceId: string,
+): Promise<boolean> {
+  return (
+    (await queryNumber(
+      database,
+      sql`SELECT count(*) FROM spaces WHERE id = ${spaceId}`,
+    )) > 0
+  );
+}
+
 /** Counts what deleting the space would delete: its items and its unnamed photos. */
 export function countSpaceContents(
   database: SqlDatabase,

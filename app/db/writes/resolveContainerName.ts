@@ -2,6 +2,7 @@ import type { ItemFields } from '@app/domain/item';
 import { foldCase } from '@app/domain/text';
 import type { SqlDatabase } from '@app/services/SqlDatabase';
 
+import { hasItems } from '../repositories/itemListRepository';
 import {
   buildIdCondition,
   listContainerNames,
@@ -20,13 +21,14 @@ export async function resolveContainerName(
   if (containerName === '') {
     return containerName;
   }
-  const storedNames = await listContainerNames(
-    database,
-    spaceId,
-    sql`NOT ${buildIdCondition(itemIds)}`,
-  );
+  const isOtherItem = sql`NOT ${buildIdCondition(itemIds)}`;
+  // An exact match is one seek in the partial index, while listing the names scans the space.
+  const isExactMatch = sql`spaceId = ${spaceId} AND containerName = ${containerName} AND containerName <> ''`;
+  if (await hasItems(database, sql`${isExactMatch} AND ${isOtherItem}`)) {
+    return containerName;
+  }
+  const storedNames = await listContainerNames(database, spaceId, isOtherItem);
   return (
-    storedNames.find(name => name === containerName) ??
     storedNames.find(name => foldCase(name) === foldCase(containerName)) ??
     containerName
   );

@@ -14,7 +14,7 @@ import {
   buildTransitionUpserts,
   findItem,
 } from '../repositories/itemRepository';
-import { listSpaces } from '../repositories/spaceRepository';
+import { hasSpace } from '../repositories/spaceRepository';
 import { copyPhoto, deletePhotos } from './photoFiles';
 import { resolveContainerName } from './resolveContainerName';
 
@@ -39,8 +39,7 @@ export async function saveItem(
     storedDate > today ? storedDate : today,
   );
   // A draft can outlive the space that its form names.
-  const spaces = await listSpaces(database);
-  if (!spaces.some(space => space.id === validFields.spaceId)) {
+  if (!(await hasSpace(database, validFields.spaceId))) {
     throw new ValidationError({ spaceId: 'required' });
   }
   validFields.containerName = await resolveContainerName(
