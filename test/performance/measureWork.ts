@@ -6,7 +6,7 @@ import { openSqlJsDatabase } from '@dev/stand-ins/sqlJsDatabase';
 import { launchApp } from '@test/renderApp';
 import { advanceTimers, flushUpdates } from '@test/userActions';
 
-import { createLargeHomeServices } from './largeHome';
+import { createLargeDatasetServices } from './largeDataset';
 
 const LEADING_NAME_PATTERN = /^(?:Item \d+|Closet|Desk|Kitchen)(?=,)/;
 
@@ -47,8 +47,8 @@ async function recordWork(database, action: () => unknown) {
   return work;
 }
 
-async function launchLargeHome(itemCount: number) {
-  const services = await createLargeHomeServices(itemCount);
+async function launchLargeDataset(itemCount: number) {
+  const services = await createLargeDatasetServices(itemCount);
   const { files, databasePath } = services.fileStorage;
   const database = await openSqlJsDatabase({ bytes: files.get(databasePath) });
   services.openDatabase.mockResolvedValue(database);
@@ -57,17 +57,17 @@ async function launchLargeHome(itemCount: number) {
 }
 
 export async function measureLaunchWork(itemCount: number) {
-  const { launchWork } = await launchLargeHome(itemCount);
+  const { launchWork } = await launchLargeDataset(itemCount);
   await flushUpdates(screen.unmount);
   return launchWork;
 }
 
-/** Returns the queries, rows and renders of `act` in a home of `itemCount` items. */
+/** Returns the queries, rows and renders of `act` in a dataset of `itemCount` items. */
 export async function measureWork(
   itemCount: number,
   { arrange, act }: Scenario,
 ) {
-  const { database } = await launchLargeHome(itemCount);
+  const { database } = await launchLargeDataset(itemCount);
   await arrange?.();
   await advanceTimers(DEBOUNCE_MS);
   const work = await recordWork(database, act);

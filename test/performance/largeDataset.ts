@@ -32,7 +32,7 @@ function buildItems(itemCount: number) {
 }
 
 /** Returns a phone that holds "Item 1", the newest, to "Item `itemCount`", with reminders on. */
-export async function createLargeHomeServices(itemCount: number) {
+export async function createLargeDatasetServices(itemCount: number) {
   if (!filesByItemCount.has(itemCount)) {
     const { database, fileStorage } = await openTestContext({
       spaces: SPACES,
