@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
+import { CheckIndicator } from '@app/components/CheckIndicator';
 import { hasEqualItemProps } from '@app/components/hasEqualItemProps';
 import { Icon } from '@app/components/Icon';
 import { ItemPhoto } from '@app/components/ItemPhoto';
@@ -15,7 +16,6 @@ import { useTheme } from '@app/theme/ThemeProvider';
 
 import { CONTAINER_ICON } from '../containerIcon';
 import { describeItemActivity } from '../describeItemActivity';
-import { CheckIndicator } from './CheckIndicator';
 import { ItemTouchable, type SelectableItemProps } from './ItemTouchable';
 
 type Props = SelectableItemProps & {

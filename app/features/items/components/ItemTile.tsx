@@ -2,13 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@app/components/AppText';
+import { CheckIndicator } from '@app/components/CheckIndicator';
 import { hasEqualItemProps } from '@app/components/hasEqualItemProps';
 import { ItemPhoto } from '@app/components/ItemPhoto';
 import { StatusIcon } from '@app/components/StatusIcon';
 import { RADIUS } from '@app/theme/theme';
 import { useTheme } from '@app/theme/ThemeProvider';
 
-import { CheckIndicator } from './CheckIndicator';
 import { ItemTouchable, type SelectableItemProps } from './ItemTouchable';
 
 /** Half of the gap between two columns. */

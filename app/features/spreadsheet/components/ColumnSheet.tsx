@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@app/components/Button';
-import { Icon } from '@app/components/Icon';
+import { CheckIndicator } from '@app/components/CheckIndicator';
 import { ListRow } from '@app/components/ListRow';
 import { ListSection } from '@app/components/ListSection';
 import { SheetLayout } from '@app/components/overlays/SheetLayout';
@@ -9,7 +9,6 @@ import { Touchable } from '@app/components/Touchable';
 import { canJoinColumns, type Column } from '@app/domain/spreadsheet/columns';
 import { FIELD_LABELS } from '@app/domain/spreadsheet/fieldLabels';
 import type { ImportField } from '@app/domain/spreadsheet/importEntry';
-import { useTheme } from '@app/theme/ThemeProvider';
 
 /** `sampleText` is the column's first value. */
 export type ColumnOption = Column & { sampleText: string };
@@ -42,7 +41,6 @@ function SingleColumnList({ field, options, onSelect }: Props): ReactElement {
 }
 
 function MultipleColumnList({ field, options, onSelect }: Props): ReactElement {
-  const { colors } = useTheme();
   const [indexes, setIndexes] = useState(
     options.filter(option => option.field === field).map(({ index }) => index),
   );
@@ -67,13 +65,7 @@ function MultipleColumnList({ field, options, onSelect }: Props): ReactElement {
         <ListRow
           title={label}
           subtitle={sampleText}
-          leading={
-            <Icon
-              name={isChecked ? 'check-circle' : 'circle-outline'}
-              size={24}
-              color={isChecked ? colors.accent : colors.textSecondary}
-            />
-          }
+          leading={<CheckIndicator isChecked={isChecked} />}
         />
       </Touchable>
     );

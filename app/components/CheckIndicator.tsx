@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Icon } from '@app/components/Icon';
 import { useTheme } from '@app/theme/ThemeProvider';
+
+import { Icon } from './Icon';
 
 type Props = { isChecked: boolean };
 
