@@ -52,7 +52,7 @@ test('a Windows-1252 file is refused', async ({ app }) => {
   await expect(app.getByText('Save it as “CSV UTF-8” first')).toBeVisible();
 });
 
-test('the export of the demo home has nothing new to import', async ({
+test('the export of the demo dataset has nothing new to import', async ({
   app,
   page,
 }) => {
