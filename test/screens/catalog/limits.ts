@@ -37,7 +37,7 @@ const BACKUP_BYTES = buildBackupFile({
   ],
 });
 
-/** Restores a home whose texts and numbers are as long as validation allows. */
+/** Restores a dataset whose texts and numbers are as long as validation allows. */
 const RESTORE_STEPS = [
   chooseFiles('Restore a backup', {
     name: 'backup.zip',
