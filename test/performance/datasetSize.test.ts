@@ -35,9 +35,9 @@ const SCENARIOS: Record<string, Scenario> = {
   },
 };
 
-function expectEqualWork(largeWork, { queries, rowCount, renderCount }) {
+function expectEqualWork(largeWork, { queryCount, rowCount, renderCount }) {
   expect(renderCount).toBeGreaterThan(0);
-  expect(largeWork).toMatchObject({ queries, rowCount, renderCount });
+  expect(largeWork).toMatchObject({ queryCount, rowCount, renderCount });
 }
 
 describe('queries, rows and renders at 1,000 and at 10,000 items', () => {

@@ -23,7 +23,7 @@ describe.each([
       act: () => fillField('Name', 'U'),
     });
 
-    expect(work).toMatchObject({ renderedNames: [], queries: [] });
+    expect(work).toMatchObject({ renderedNames: [], queryCount: 0 });
   });
 
   it('renders no unchanged item after a save', async () => {
@@ -74,6 +74,6 @@ describe('the grid of spaces', () => {
       act: () => fillField('Name', 'A'),
     });
 
-    expect(work).toMatchObject({ renderedNames: [], queries: [] });
+    expect(work).toMatchObject({ renderedNames: [], queryCount: 0 });
   });
 });

@@ -35,7 +35,8 @@ async function recordWork(database, action: () => unknown) {
     view => view.props.accessibilityLabel,
   );
   const work = {
-    queries: querySpy.mock.calls.map(([sql]) => sql),
+    // Not the SQL text, because a search picks its statement by the number of matches.
+    queryCount: querySpy.mock.calls.length,
     rowCount: results.flat().length,
     renderCount: renderedViews.length,
     /** The item or space of each row, tile and card that rendered. */
