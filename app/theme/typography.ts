@@ -2,7 +2,6 @@ import interRegular from '@expo-google-fonts/inter/400Regular/Inter_400Regular.t
 import interMedium from '@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf';
 import interSemiBold from '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
 import interBold from '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf';
-import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import type { TextStyle } from 'react-native';
 
 import tokens from './tokens.json';
@@ -21,7 +20,6 @@ export const FONT_SOURCES = {
   [FONT_FAMILIES.medium]: interMedium,
   [FONT_FAMILIES.semibold]: interSemiBold,
   [FONT_FAMILIES.bold]: interBold,
-  MaterialDesignIcons: iconFont,
 };
 
 /** The text scale limit inside bars of fixed height, such as a navigation header. */
