@@ -57,11 +57,15 @@ test.describe('the demo queue', () => {
     app,
   }) => {
     const firstButton = app.getByRole('button', 'Keep: Fountain pen');
+    const secondButton = app.getByRole('button', 'Keep: Telescope');
     await firstButton.hover();
     const expectedBox = await firstButton.boundingBox();
 
     await firstButton.click();
-    await app.pressButton('Keep: Telescope');
+    // Playwright scrolls the list when it retries a click during the decision lock.
+    await firstButton.waitFor({ state: 'hidden' });
+    await expect(secondButton).toHaveCSS('pointer-events', 'auto');
+    await secondButton.click();
 
     await expect
       .poll(() => app.getByRole('button', 'Keep: VHS tapes').boundingBox())
