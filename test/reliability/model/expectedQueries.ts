@@ -1,7 +1,7 @@
-import { getUnusedSince, isReviewable, sortItems, toIdRows } from './itemRules';
+import { isReviewable, sortItems, toIdRows } from './itemRules';
 import { getExpectedItemList } from './listRules';
 import type { Model, ModelItem } from './Model';
-import { getExpectedReviewQueue } from './reviewRules';
+import { getExpectedReviewQueue, getUnreviewedSince } from './reviewRules';
 import { countByStatus, getExpectedStats, sumOwnedValue } from './statsRules';
 
 type ExpectedQuery = [endpointName: string, argument: unknown, result: unknown];
@@ -44,7 +44,10 @@ function listSpaceQueries(model: Model, spaceId: string): ExpectedQuery[] {
   const items = model.items.filter(item => item.spaceId === spaceId);
   const queue = getExpectedReviewQueue(model, items);
   const containerNames = new Set(items.map(item => item.containerName));
-  const reviewableItems = sortItems(items.filter(isReviewable), getUnusedSince);
+  const reviewableItems = sortItems(
+    items.filter(isReviewable),
+    getUnreviewedSince,
+  );
   return [
     ['getReviewQueue', { ...QUEUE_REQUEST, spaceId }, queue],
     [

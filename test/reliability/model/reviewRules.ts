@@ -2,7 +2,7 @@ import { getUnusedSince, isReviewable, sortItems, toIdRows } from './itemRules';
 import { formatDayNumber, getDayNumber } from './localCalendar';
 import type { Model, ModelItem } from './Model';
 
-function getUnreviewedSince(item: ModelItem) {
+export function getUnreviewedSince(item: ModelItem) {
   return item.lastReviewedAt ?? item.createdAt;
 }
 
