@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { getChromiumLaunchOptions } from './scripts/chromium';
@@ -11,6 +13,8 @@ export default defineConfig({
     { name: 'screenshots', testMatch: 'screens/screenshots.ts' },
   ],
   fullyParallel: true,
+  // The default, half of the cores, would be one worker on a 2-core runner.
+  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
   forbidOnly: true,
   timeout: 60_000,
   expect: { timeout: 15_000 },

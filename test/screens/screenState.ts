@@ -36,7 +36,7 @@ async function waitForIdleFrames() {
   while (idleFrameCount < 6) {
     await new Promise(requestAnimationFrame);
     const images = [...document.images];
-    // A lazy image below the fold would never complete.
+    // A lazy image outside the viewport would never complete.
     images.forEach(image => image.removeAttribute('loading'));
     const isLoading = images.some(image => !image.complete);
     idleFrameCount = isLoading ? 0 : idleFrameCount + 1;

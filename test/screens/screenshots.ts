@@ -25,6 +25,7 @@ for (const state of SCREEN_STATES) {
         await page.screenshot({
           path: `screenshots/${sizeName}-${colorScheme}/${state.name}.png`,
           clip: await page.locator('.phone').boundingBox(),
+          style: '.phone { border-radius: 0 !important }',
         });
       }
     }

@@ -1,3 +1,4 @@
+import { buildBackupFile } from '../backupFiles';
 import type { Step } from './screenState';
 
 export function openTab(label: string): Step {
@@ -14,6 +15,14 @@ export function fillField(label: string | RegExp, text: string): Step {
 
 export function chooseFiles(buttonName: string | RegExp, files): Step {
   return app => app.chooseFiles(buttonName, files);
+}
+
+export function chooseBackup(documentOverrides = {}): Step {
+  return chooseFiles(/^Restore (from )?a backup/, {
+    name: 'backup.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from(buildBackupFile(documentOverrides)),
+  });
 }
 
 export function scrollToText(text: string | RegExp): Step {

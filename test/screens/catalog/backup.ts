@@ -1,7 +1,6 @@
 import type { ScreenState } from '../screenState';
-import { chooseFiles, openTab } from '../steps';
+import { chooseBackup, chooseFiles, openTab } from '../steps';
 
-const BACKUP_FILE = 'test/fixtures/backups/version-1.zip';
 const BACKUP_STEPS = [openTab('Settings'), /^Backup & Restore/];
 
 /** No later write to the browser's storage completes, so the restore stays in progress. */
@@ -16,13 +15,13 @@ export const BACKUP_STATES: ScreenState[] = [
   {
     name: 'backup',
     scenario: 'demo',
-    steps: [...BACKUP_STEPS],
+    steps: BACKUP_STEPS,
     expectedText: 'Back up now',
   },
   {
     name: 'backup-no-items',
     scenario: 'default',
-    steps: [...BACKUP_STEPS],
+    steps: BACKUP_STEPS,
     expectedText: 'Back up now',
   },
   {
@@ -34,23 +33,19 @@ export const BACKUP_STATES: ScreenState[] = [
   {
     name: 'restore-preview-sheet',
     scenario: 'demo',
-    steps: [...BACKUP_STEPS, chooseFiles(/^Restore from/, BACKUP_FILE)],
+    steps: [...BACKUP_STEPS, chooseBackup()],
     expectedText: 'Restore this backup?',
   },
   {
     name: 'restore-progress-dialog',
     scenario: 'default',
-    steps: [
-      chooseFiles('Restore a backup', BACKUP_FILE),
-      suspendWrites,
-      'Restore',
-    ],
+    steps: [chooseBackup(), suspendWrites, 'Restore'],
     expectedText: 'Restoring your backup…',
   },
   {
     name: 'restore-success-sheet',
     scenario: 'default',
-    steps: [chooseFiles('Restore a backup', BACKUP_FILE), 'Restore'],
+    steps: [chooseBackup(), 'Restore'],
     expectedText: 'Backup restored',
   },
   {

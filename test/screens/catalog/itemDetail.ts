@@ -1,5 +1,5 @@
 import type { ScreenState } from '../screenState';
-import { pressControl } from '../steps';
+import { chooseBackup, pressControl } from '../steps';
 
 const DETAIL_STEPS = [/^Closet,/, /^Wool coat/];
 
@@ -7,7 +7,7 @@ export const ITEM_DETAIL_STATES: ScreenState[] = [
   {
     name: 'item-detail',
     scenario: 'demo',
-    steps: [...DETAIL_STEPS],
+    steps: DETAIL_STEPS,
     expectedText: 'Status history',
   },
   {
@@ -49,5 +49,17 @@ export const ITEM_DETAIL_STATES: ScreenState[] = [
     scenario: 'demo',
     steps: [...DETAIL_STEPS, 'View photo'],
     expectedText: 'Close photo',
+  },
+  {
+    name: 'item-detail-delete-alert',
+    scenario: 'demo',
+    steps: [...DETAIL_STEPS, 'More', 'Delete item'],
+    expectedText: 'Delete “Wool coat”?',
+  },
+  {
+    name: 'item-detail-missing-photo',
+    scenario: 'default',
+    steps: [chooseBackup(), 'Restore', 'Done', /^Kitchen,/, /^Teapot/],
+    expectedText: 'Add a photo',
   },
 ];

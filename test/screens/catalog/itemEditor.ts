@@ -19,7 +19,7 @@ export const ITEM_EDITOR_STATES: ScreenState[] = [
   {
     name: 'item-editor-existing',
     scenario: 'demo',
-    steps: [...EDIT_STEPS],
+    steps: EDIT_STEPS,
     expectedText: 'Edit Item',
   },
   {

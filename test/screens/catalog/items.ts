@@ -48,7 +48,7 @@ export const ITEM_LIST_STATES: ScreenState[] = [
   {
     name: 'items-selection',
     scenario: 'demo',
-    steps: [...SELECTION_STEPS],
+    steps: SELECTION_STEPS,
     expectedText: '1 selected',
   },
   {
@@ -68,5 +68,11 @@ export const ITEM_LIST_STATES: ScreenState[] = [
     scenario: 'demo',
     steps: [...SELECTION_STEPS, 'Delete'],
     expectedText: 'Delete 1 item?',
+  },
+  {
+    name: 'items-menu',
+    scenario: 'demo',
+    steps: [openTab('Items'), 'More'],
+    expectedText: 'Select items',
   },
 ];

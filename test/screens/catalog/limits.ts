@@ -4,7 +4,7 @@ import {
   MAX_QUANTITY,
 } from '@app/domain/item';
 import { MAX_UNIT_PRICE } from '@app/domain/price';
-import { buildBackupFile, TEAPOT } from '@test/backupFiles';
+import { TEAPOT } from '@test/backupFiles';
 import {
   buildItem,
   buildSpace,
@@ -13,7 +13,7 @@ import {
 } from '@test/factories';
 
 import type { ScreenState } from '../screenState';
-import { chooseFiles, openTab } from '../steps';
+import { chooseBackup, openTab } from '../steps';
 
 const SPACE_NAME = 'Grandmother’s summer workshops';
 const ITEM_NAME =
@@ -21,7 +21,7 @@ const ITEM_NAME =
 
 const SPACE = buildSpace({ name: SPACE_NAME });
 
-const BACKUP_BYTES = buildBackupFile({
+const BACKUP_CONTENTS = {
   spaces: [SPACE, KITCHEN],
   items: [
     TEAPOT,
@@ -35,24 +35,16 @@ const BACKUP_BYTES = buildBackupFile({
       createdAt: getTimestampDaysAgo(3650),
     }),
   ],
-});
+};
 
 /** Restores a dataset whose texts and numbers are as long as validation allows. */
-const RESTORE_STEPS = [
-  chooseFiles('Restore a backup', {
-    name: 'backup.zip',
-    mimeType: 'application/zip',
-    buffer: Buffer.from(BACKUP_BYTES),
-  }),
-  'Restore',
-  'Done',
-];
+const RESTORE_STEPS = [chooseBackup(BACKUP_CONTENTS), 'Restore', 'Done'];
 
 export const LIMIT_STATES: ScreenState[] = [
   {
     name: 'longest-spaces',
     scenario: 'default',
-    steps: [...RESTORE_STEPS],
+    steps: RESTORE_STEPS,
     expectedText: SPACE_NAME,
   },
   {

@@ -27,7 +27,7 @@ export const QUICK_ADD_STATES: ScreenState[] = [
   {
     name: 'quick-add-camera-with-photos',
     scenario: 'demo',
-    steps: [...CAPTURE_STEPS],
+    steps: CAPTURE_STEPS,
     expectedText: 'Add to Closet',
   },
   {
@@ -52,5 +52,11 @@ export const QUICK_ADD_STATES: ScreenState[] = [
     scenario: 'demo',
     steps: [...CAPTURE_STEPS, (app, page) => page.reload(), /^Closet,/],
     expectedText: /photos need names/,
+  },
+  {
+    name: 'quick-add-discard-alert',
+    scenario: 'demo',
+    steps: [...CAPTURE_STEPS, 'Cancel'],
+    expectedText: /^Discard 3/,
   },
 ];

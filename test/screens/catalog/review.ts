@@ -40,7 +40,7 @@ export const REVIEW_STATES: ScreenState[] = [
   {
     name: 'review-nothing-due-in-space',
     scenario: 'demo',
-    steps: [...EMPTY_FILTER_STEPS],
+    steps: EMPTY_FILTER_STEPS,
     expectedText: 'Nothing due in Attic',
   },
   {

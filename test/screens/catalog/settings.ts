@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import type { ScreenState } from '../screenState';
 import { denyPermissions, fillField, openTab, pressControl } from '../steps';
 
@@ -5,6 +7,16 @@ const REMINDER_STEPS = [
   openTab('Settings'),
   pressControl('switch', 'Reminders'),
 ];
+
+const REMINDER_TEXT = /waiting for a decision\.$/;
+
+/** Retries, because reminders are scheduled after a debounce. */
+function advanceDateUntilReminder(app) {
+  return expect(async () => {
+    await app.panel.getByRole('button', { name: '+1 day' }).click();
+    expect(await app.getByText(REMINDER_TEXT).count()).toBe(1);
+  }).toPass();
+}
 
 export const SETTINGS_STATES: ScreenState[] = [
   {
@@ -57,5 +69,17 @@ export const SETTINGS_STATES: ScreenState[] = [
     scenario: 'default',
     steps: [openTab('Settings'), 'Privacy'],
     expectedText: /crash/i,
+  },
+  {
+    name: 'settings-clear-organized-alert',
+    scenario: 'demo',
+    steps: [openTab('Settings'), /^Clear organized items/],
+    expectedText: /^Delete \d+ organized/,
+  },
+  {
+    name: 'reminder-notification',
+    scenario: 'demo',
+    steps: [...REMINDER_STEPS, advanceDateUntilReminder],
+    expectedText: REMINDER_TEXT,
   },
 ];

@@ -67,4 +67,10 @@ export const SPACE_STATES: ScreenState[] = [
     ],
     expectedText: '1 selected',
   },
+  {
+    name: 'space-editor-delete-alert',
+    scenario: 'demo',
+    steps: [/^Attic,/, 'More', 'Edit space', 'Delete space'],
+    expectedText: 'Delete “Attic”?',
+  },
 ];

@@ -16,19 +16,19 @@ export const SPREADSHEET_STATES: ScreenState[] = [
   {
     name: 'import-date-question',
     scenario: 'default',
-    steps: [...createImportSteps('ambiguous-dates.csv')],
+    steps: createImportSteps('ambiguous-dates.csv'),
     expectedText: 'April 3, 2021',
   },
   {
     name: 'import-warnings',
     scenario: 'default',
-    steps: [...createImportSteps('problem-rows.csv')],
+    steps: createImportSteps('problem-rows.csv'),
     expectedText: /need a look/,
   },
   {
     name: 'import-no-space-column',
     scenario: 'demo',
-    steps: [...createImportSteps('no-space-column.tsv')],
+    steps: createImportSteps('no-space-column.tsv'),
     expectedText: 'Match another column',
   },
   {
@@ -49,7 +49,7 @@ export const SPREADSHEET_STATES: ScreenState[] = [
   {
     name: 'import-file-error',
     scenario: 'default',
-    steps: [...createImportSteps('windows-1252.csv')],
+    steps: createImportSteps('windows-1252.csv'),
     expectedText: /CSV UTF-8/,
   },
 ];

@@ -1,5 +1,5 @@
 import type { ScreenState } from '../screenState';
-import { openTab, scrollToText } from '../steps';
+import { openTab, pressControl, scrollToText } from '../steps';
 
 export const STATS_STATES: ScreenState[] = [
   {
@@ -19,5 +19,15 @@ export const STATS_STATES: ScreenState[] = [
     scenario: 'demo',
     steps: [openTab('Stats'), scrollToText('Donated')],
     expectedText: 'Donated',
+  },
+  {
+    name: 'stats-indigo-accent',
+    scenario: 'demo',
+    steps: [
+      openTab('Settings'),
+      pressControl('radio', 'Indigo'),
+      openTab('Stats'),
+    ],
+    expectedText: 'By space',
   },
 ];
