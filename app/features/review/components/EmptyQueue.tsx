@@ -39,25 +39,24 @@ export function EmptyQueue({
     space => countReviewableItems(space) > 0,
   );
 
-  if (spaces.every(space => sumStatusCounts(space.statusCounts) === 0)) {
-    return (
-      <EmptyState
-        illustration={<IconCircle icon="clipboard-check-outline" />}
-        title="All caught up."
-        message="Things you haven’t checked or used in a long time will show up here."
-        action={{
-          label: 'Add an item',
-          icon: 'plus',
-          onPress: () =>
-            navigation.navigate('ItemEditor', { itemId: createId() }),
-        }}
-      />
-    );
-  }
-
-  return (
-    <View style={styles.container}>
-      {selectedSpace && otherSpacesDueCount > 0 ? (
+  function renderEmptyState(): ReactElement {
+    if (spaces.every(space => sumStatusCounts(space.statusCounts) === 0)) {
+      return (
+        <EmptyState
+          illustration={<IconCircle icon="clipboard-check-outline" />}
+          title="All caught up."
+          message="Things you haven’t checked or used in a long time will show up here."
+          action={{
+            label: 'Add an item',
+            icon: 'plus',
+            onPress: () =>
+              navigation.navigate('ItemEditor', { itemId: createId() }),
+          }}
+        />
+      );
+    }
+    if (selectedSpace && otherSpacesDueCount > 0) {
+      return (
         <EmptyState
           illustration={<IconCircle icon={selectedSpace.icon} />}
           title={`Nothing due in ${selectedSpace.name}`}
@@ -67,13 +66,20 @@ export function EmptyQueue({
             onPress: () => navigation.setParams({ spaceId: undefined }),
           }}
         />
-      ) : (
-        <EmptyState
-          illustration={<CheckIllustration />}
-          title="All caught up."
-          message={describeEmptyQueue(reviewedTodayCount, nextDueDate, today)}
-        />
-      )}
+      );
+    }
+    return (
+      <EmptyState
+        illustration={<CheckIllustration />}
+        title="All caught up."
+        message={describeEmptyQueue(reviewedTodayCount, nextDueDate, today)}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      {renderEmptyState()}
       {reviewableSpaces.length > 0 && (
         <ListSection separatorInset="icon">
           {toOrganizeCount > 0 && (

@@ -290,8 +290,11 @@ describe('the empty queue', () => {
     expect(screen.queryByText('Wool coat')).not.toBeOnTheScreen();
   });
 
-  it('offers to turn on reminders', async () => {
-    await renderReview({ items: [buildItem()] });
+  it.each([
+    ['with items', [buildItem()]],
+    ['before the first item', []],
+  ])('offers to turn on reminders %s', async (_variant, items) => {
+    await renderReview({ items });
 
     expect(screen.getByText('Turn on reminders')).toBeOnTheScreen();
   });
