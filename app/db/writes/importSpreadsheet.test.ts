@@ -51,6 +51,22 @@ describe('loadImportSource', () => {
 });
 
 describe('new items', () => {
+  it.each([
+    ['a stored container', 'box 4', 'Box 4'],
+    ['the container of an earlier row', 'BIN', 'Bin'],
+  ])('joins %s in any letter case', async (_variant, cell, expectedName) => {
+    const context = await openTestContext({ items: [COAT] });
+
+    const { items } = await importFile(
+      context,
+      `Name,Room,Box\nHat,Closet,Bin\nLamp,Closet,${cell}`,
+    );
+
+    expect(items).toContainEqual(
+      expect.objectContaining({ name: 'Lamp', containerName: expectedName }),
+    );
+  });
+
   it('writes the initial status change', async () => {
     const context = await openTestContext();
 

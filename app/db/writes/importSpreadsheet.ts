@@ -22,6 +22,7 @@ import {
 } from '../repositories/itemRepository';
 import { buildSpaceUpsert, listSpaces } from '../repositories/spaceRepository';
 import { tryDeletePath } from './photoFiles';
+import { createContainerNameResolver } from './resolveContainerName';
 
 /** Reads `pickedDocument`, and deletes its temporary file whatever the result. */
 export async function loadImportSource(
@@ -67,14 +68,25 @@ export async function importEntries(
   const itemIds = entries.flatMap(entry => entry.itemId ?? []);
   const storedItems = await listItemsByIds(database, itemIds);
   const itemsById = new Map(storedItems.map(item => [item.id, item]));
-  const transitions = entries.map(entry =>
-    applyImportEntry(
+  const resolveContainerName = await createContainerNameResolver(
+    database,
+    storedSpaces.map(space => space.id),
+  );
+  const transitions = entries.map(entry => {
+    const transition = applyImportEntry(
       entry,
       itemsById.get(entry.itemId ?? ''),
       spaceIdsByName,
       now,
-    ),
-  );
+    );
+    // An exported row keeps its spelling, so editing an export can change a container's case.
+    if (entry.itemId === null) {
+      transition.updatedItem.containerName = resolveContainerName(
+        transition.updatedItem,
+      );
+    }
+    return transition;
+  });
 
   await database.executeBatch([
     ...spaces.slice(storedSpaces.length).map(buildSpaceUpsert),
