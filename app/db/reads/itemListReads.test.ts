@@ -8,10 +8,13 @@ import { getItemList, getSpaceCounts } from './itemListReads';
 const COAT = buildItem({ name: 'Wool coat' });
 const HAT = buildItem({ name: 'Wool hat' });
 const SCARF = buildItem({ name: 'Wool scarf', status: 'keepsake' });
-const LAMP = buildItem({ name: 'Lamp' });
+// Enough other items to make "wool" a rare search.
+const LAMPS = Array.from({ length: 30 }, () => buildItem({ name: 'Lamp' }));
 
 async function getOneRowList(filter: Partial<ItemFilter>) {
-  const context = await openTestContext({ items: [COAT, HAT, SCARF, LAMP] });
+  const context = await openTestContext({
+    items: [COAT, HAT, SCARF, ...LAMPS],
+  });
   return getItemList(context, {
     filter: { ...EMPTY_ITEM_FILTER, ...filter },
     order: DEFAULT_ITEM_ORDER,

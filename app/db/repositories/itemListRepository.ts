@@ -30,11 +30,12 @@ import {
 
 const SUMMARY_COLUMNS = joinColumns(ITEM_SUMMARY_FIELDS);
 
-const MAX_RARE_MATCH_COUNT = 1000;
+// Up to this share of the items, sorting the matches is faster than finding them in a sorted index.
+const MAX_RARE_MATCH_RATIO = 0.1;
 
 type Matches = {
   statusCounts: StatusCounts;
-  /** The matching rows, if the filter is a search with at most `MAX_RARE_MATCH_COUNT` matches. */
+  /** The matching rows, if the filter is a search within `MAX_RARE_MATCH_RATIO`. */
   rowIdsJson: string | null;
 };
 
@@ -140,6 +141,10 @@ function buildMatchesQuery(filter: ItemFilter): SqlStatement {
     ${buildFilterClause(filter)} GROUP BY spaceId, status`;
 }
 
+function countAllItems(database: SqlDatabase): Promise<number> {
+  return queryNumber(database, sql`SELECT sum(itemCount) FROM item_counts`);
+}
+
 export async function findMatches(
   database: SqlDatabase,
   filter: ItemFilter,
@@ -156,7 +161,8 @@ export async function findMatches(
   const rowIdLists = rows.flatMap(row => row.rowIds ?? []);
   const isRareSearch =
     rowIdLists.length > 0 &&
-    sumStatusCounts(statusCounts) <= MAX_RARE_MATCH_COUNT;
+    sumStatusCounts(statusCounts) <=
+      MAX_RARE_MATCH_RATIO * (await countAllItems(database));
   return {
     statusCounts,
     rowIdsJson: isRareSearch ? `[${rowIdLists.join(',')}]` : null,
