@@ -6,8 +6,8 @@ test('gives the height of the ad slot back to the screen when offline', async ({
   app,
 }) => {
   await app.openScenario();
-  await app.getByText('Test banner').waitFor();
-  const centeredTitle = app.getByText('Create your first space');
+  await app.openTab('Stats');
+  const centeredTitle = app.getByText('Nothing to count yet');
   const onlineBox = await centeredTitle.boundingBox();
 
   await app.panel.getByLabel('Airplane mode').check();

@@ -21,7 +21,12 @@ async function loadScenarioData(page: Page, scenario: string) {
     const { initialFiles, ...changes } = Object.fromEntries(
       keys.map((key, index) => [key, values[index]]),
     );
-    return [...initialFiles, ...Object.entries(changes)];
+    const initialEntries = [];
+    for (const [blob, paths] of initialFiles) {
+      const bytes = new Uint8Array(await blob.arrayBuffer());
+      initialEntries.push(...paths.map(path => [path, bytes]));
+    }
+    return [...initialEntries, ...Object.entries(changes)];
   }, `tuckaway-${scenario}`);
   const fileStorage = createMemoryFileStorage({ files: new Map(entries) });
   return loadStoredData({
