@@ -7,6 +7,7 @@ import packageJson from '../../package.json';
 import { getStoredValue, setStoredValue } from './browserStorage';
 import { getDeviceTime, subscribeToDeviceState } from './deviceState';
 import { openScenarioStorage } from './scenarioStorage';
+import { addStorageErrors } from './stand-ins/addStorageErrors';
 import { createCameraView } from './stand-ins/createCameraView';
 import { DateTimePicker } from './stand-ins/DateTimePicker';
 import { createDocumentPicker } from './stand-ins/documentPicker';
@@ -22,7 +23,7 @@ export async function createPreviewServices(): Promise<AppServices> {
   const { fileStorage, openDatabase } = await openScenarioStorage();
   const dialogPresenter = createDialogPresenter();
   return {
-    openDatabase,
+    openDatabase: () => openDatabase().then(addStorageErrors),
     appInfo: {
       version: packageJson.version,
       buildNumber: '1',

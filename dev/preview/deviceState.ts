@@ -9,6 +9,7 @@ type DeviceState = {
   dayOffset: number;
   isPermissionDenied: boolean;
   isOffline: boolean;
+  hasStorageErrors: boolean;
 };
 
 const STORAGE_KEY = 'deviceState';
@@ -19,6 +20,7 @@ let deviceState: DeviceState = {
   dayOffset: 0,
   isPermissionDenied: false,
   isOffline: false,
+  hasStorageErrors: false,
   ...JSON.parse(getStoredValue(STORAGE_KEY) ?? '{}'),
 };
 

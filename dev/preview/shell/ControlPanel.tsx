@@ -20,13 +20,19 @@ const SCENARIO_LABELS: Record<ScenarioName, string> = {
 
 const CLOCK_STEPS_IN_DAYS = [1, 30, 200];
 
+const DEVICE_TOGGLES = [
+  { name: 'isPermissionDenied', label: 'Deny permissions' },
+  { name: 'isOffline', label: 'Airplane mode' },
+  { name: 'hasStorageErrors', label: 'Storage errors' },
+] as const;
+
 async function resetScenario(): Promise<void> {
   await clearScenarioStorage();
   window.location.reload();
 }
 
 export function ControlPanel(): ReactElement {
-  const { dayOffset, isPermissionDenied, isOffline } = useSyncExternalStore(
+  const deviceState = useSyncExternalStore(
     subscribeToDeviceState,
     getDeviceState,
   );
@@ -50,7 +56,7 @@ export function ControlPanel(): ReactElement {
           <button
             key={dayCount}
             onClick={() =>
-              updateDeviceState({ dayOffset: dayOffset + dayCount })
+              updateDeviceState({ dayOffset: deviceState.dayOffset + dayCount })
             }
           >
             +{pluralize(dayCount, 'day')}
@@ -61,24 +67,16 @@ export function ControlPanel(): ReactElement {
         </button>
       </div>
       <h2>Phone</h2>
-      <label>
-        <input
-          type="checkbox"
-          checked={isPermissionDenied}
-          onChange={() =>
-            updateDeviceState({ isPermissionDenied: !isPermissionDenied })
-          }
-        />
-        Deny permissions
-      </label>
-      <label>
-        <input
-          type="checkbox"
-          checked={isOffline}
-          onChange={() => updateDeviceState({ isOffline: !isOffline })}
-        />
-        Airplane mode
-      </label>
+      {DEVICE_TOGGLES.map(({ name, label }) => (
+        <label key={name}>
+          <input
+            type="checkbox"
+            checked={deviceState[name]}
+            onChange={() => updateDeviceState({ [name]: !deviceState[name] })}
+          />
+          {label}
+        </label>
+      ))}
       <button className="reset" onClick={resetScenario}>
         Reset this scenario
       </button>

@@ -1,4 +1,5 @@
 import { BACKUP_STATES } from './backup';
+import { ERROR_STATES } from './errors';
 import { ITEM_DETAIL_STATES } from './itemDetail';
 import { ITEM_EDITOR_STATES } from './itemEditor';
 import { ITEM_LIST_STATES } from './items';
@@ -14,6 +15,7 @@ import { STATS_STATES } from './stats';
 /** Every screen, sheet, dialog and state. The screenshots and the accessibility tests cover each. */
 export const SCREEN_STATES = [
   ...STARTUP_STATES,
+  ...ERROR_STATES,
   ...SPACE_STATES,
   ...ITEM_LIST_STATES,
   ...ITEM_DETAIL_STATES,

@@ -64,6 +64,12 @@ export const ITEM_LIST_STATES: ScreenState[] = [
     expectedText: 'Where in Garage?',
   },
   {
+    name: 'items-share-dialog',
+    scenario: 'demo',
+    steps: [...SELECTION_STEPS, 'Share'],
+    expectedText: 'Copy',
+  },
+  {
     name: 'items-delete-alert',
     scenario: 'demo',
     steps: [...SELECTION_STEPS, 'Delete'],
