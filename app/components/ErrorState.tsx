@@ -13,7 +13,7 @@ type Props = PropsWithChildren<{
 /** Fills a screen whose content failed to load. */
 export function ErrorState({
   title,
-  message = 'Nothing has been deleted. Please try again.',
+  message = 'Nothing has been deleted.',
   onRetry,
   children,
 }: Props): ReactElement {

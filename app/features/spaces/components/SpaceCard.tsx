@@ -103,6 +103,6 @@ const styles = StyleSheet.create({
     gap: 7,
     minHeight: 34,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   longName: { fontSize: 14, lineHeight: 17 },
 });

@@ -24,7 +24,7 @@ export class ErrorBoundary extends Component<Props, State> {
     return (
       <ErrorScreen
         title="Something went wrong"
-        message="Everything you saved is safe. Please try again."
+        message="Everything you saved is safe."
         onRetry={() => this.setState({ hasError: false })}
       />
     );
