@@ -18,7 +18,7 @@ export const DEFAULT_ITEM_ORDER: ItemOrder = {
   isGroupedByStatus: false,
 };
 
-export const ITEM_SUMMARY_FIELDS = [
+export const ITEM_SUMMARY_FIELD_NAMES = [
   'id',
   'spaceId',
   'name',
@@ -31,7 +31,7 @@ export const ITEM_SUMMARY_FIELDS = [
 ] as const;
 
 /** The fields that a row or a tile shows. */
-export type ItemSummary = Pick<Item, (typeof ITEM_SUMMARY_FIELDS)[number]>;
+export type ItemSummary = Pick<Item, (typeof ITEM_SUMMARY_FIELD_NAMES)[number]>;
 
 export type ItemPageRequest = {
   filter: ItemFilter;

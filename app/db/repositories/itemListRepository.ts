@@ -1,6 +1,6 @@
 import { type ItemFilter, parseSearchTerms } from '@app/domain/itemFilter';
 import {
-  ITEM_SUMMARY_FIELDS,
+  ITEM_SUMMARY_FIELD_NAMES,
   type ItemPageRequest,
   type ItemSort,
   type ItemSummary,
@@ -28,7 +28,7 @@ import {
   buildSpaceCondition,
 } from './itemRepository';
 
-const SUMMARY_COLUMNS = joinColumns(ITEM_SUMMARY_FIELDS);
+const SUMMARY_COLUMNS = joinColumns(ITEM_SUMMARY_FIELD_NAMES);
 
 // Up to this share of the items, sorting the matches is faster than finding them in a sorted index.
 const MAX_RARE_MATCH_RATIO = 0.1;
